@@ -1,0 +1,3 @@
+export function deviceDetails(): Record<string, string> {
+  return {browser: navigator.userAgent};
+}

@@ -38,7 +38,7 @@ export interface ReadMarker extends CompanyRecord {
 }
 
 export type PushTarget =
-  | {screen: 'thread'; conversationId: string}
+  | {screen: 'thread'; conversationId: string; sentAt: Instant}
   | {screen: 'orders'}
   | {screen: 'sheet'; workdayId: string};
 

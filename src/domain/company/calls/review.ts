@@ -1,0 +1,36 @@
+import {number, object, string, type InferType} from 'yup';
+import {update} from '../../changes/writes';
+import {optionalText, recordId} from '../fields';
+import {Refusal} from '../reasons';
+import {MAX_COMMENT_LENGTH} from '../schemas';
+import {ownRecord, type CallRule} from './rule';
+
+const decisionSchema = object({
+  id: recordId,
+  decision: string()
+    .required()
+    .oneOf(['approved', 'returned'] as const),
+  comment: optionalText(MAX_COMMENT_LENGTH),
+  /** The sheet's `updatedAt` as the manager saw it. It tells one submission from the next. */
+  submittedAt: number().required(),
+}).exact();
+
+export const reviewSheet: CallRule<InferType<typeof decisionSchema>> = {
+  access: 'manager',
+  schema: decisionSchema,
+  reads: ({id}) => [{table: 'workdays', id}],
+  writes({id, decision, comment, submittedAt}, context) {
+    const workday = ownRecord(context, 'workdays', id);
+    if (decision === 'returned' && !comment)
+      throw new Refusal('commentRequired');
+    if (workday.status === 'approved' || workday.status === 'returned')
+      throw new Refusal('alreadyDecided');
+    if (workday.status === 'open' || workday.updatedAt !== submittedAt)
+      throw new Refusal('sheetChanged');
+    return update('workdays', workday, {
+      status: decision,
+      reviewComment: comment,
+      reviewedBy: context.userId,
+    });
+  },
+};

@@ -12,10 +12,14 @@ export interface TrackPoint extends Fix {
   metres: number;
 }
 
-/** About five minutes of a workday's points: at most 200. */
-export interface PointChunk extends DriverRecord {
-  workdayId: string;
+/** A time that was tracked without a gap. A parked truck's has no points. */
+export interface Stretch {
   fromAt: Instant;
   toAt: Instant;
   points: readonly TrackPoint[];
+}
+
+/** About six minutes of a workday's points: at most 200. */
+export interface PointChunk extends DriverRecord, Stretch {
+  workdayId: string;
 }

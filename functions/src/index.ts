@@ -1,0 +1,3 @@
+export * from './chat/endpoints';
+export * from './office/endpoints';
+export * from './sheets/endpoints';

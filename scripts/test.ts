@@ -1,0 +1,65 @@
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+import {partition} from 'es-toolkit';
+import {ensureChromium} from './lib/chromium';
+import {startEmulators} from './lib/emulators';
+import {watchFunctions} from './lib/functionsBundle';
+import {
+  inRepo,
+  interruption,
+  runScript,
+  succeeds,
+  toolPath,
+  untilInterrupted,
+} from './lib/script';
+
+async function keepEmulatorsRunning(): Promise<void> {
+  const interrupted = untilInterrupted();
+  const emulators = await startEmulators();
+  await watchFunctions(emulators.functionsFolder);
+  console.log('Ready for `npx jest FILE` and `npx playwright test FILE`.');
+  await Promise.race([interrupted, emulators.ended]).finally(emulators.stop);
+}
+
+/** Without files, runs every test. */
+async function runTests(files: string[], title?: string): Promise<void> {
+  const signal = interruption();
+  const everything = files.length === 0;
+  const [browserFiles, jestFiles] = partition(files, file =>
+    file.startsWith('e2e'),
+  );
+  const runs = new Map<string, string[]>();
+  if (everything || jestFiles.length > 0)
+    runs.set('jest', [...jestFiles, ...(title ? ['-t', title] : [])]);
+  if (everything || browserFiles.length > 0) {
+    await ensureChromium();
+    runs.set('playwright', [
+      'test',
+      ...browserFiles,
+      ...(title ? ['-g', title, '--pass-with-no-tests'] : []),
+    ]);
+  }
+
+  const standsAlone = (file: string): boolean =>
+    /^__tests__\/[^/]+\.tsx?$/.test(file);
+  const emulators =
+    everything || !files.every(standsAlone) ? await startEmulators() : null;
+  const failed: string[] = [];
+  try {
+    for (const [tool, args] of runs)
+      if (!(await succeeds(toolPath(tool), args, {signal}))) failed.push(tool);
+  } finally {
+    await emulators?.stop();
+  }
+  if (failed.length > 0)
+    throw new Error(`Tests failed in ${failed.join(' and ')}.`);
+}
+
+runScript(async () => {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    options: {serve: {type: 'boolean'}, title: {type: 'string', short: 't'}},
+  });
+  const files = positionals.map(file => path.relative(inRepo(), file));
+  await (values.serve ? keepEmulatorsRunning() : runTests(files, values.title));
+});

@@ -1,11 +1,9 @@
-import dayjs from 'dayjs';
 import {sortBy} from 'es-toolkit';
+import {localDateOf} from '../day/dates';
 import type {Stop} from '../day/records';
-import type {Instant, LocalDate} from '../records/base';
+import type {Instant} from '../records/base';
 import type {RecordView} from '../records/tables';
 import type {Order, OrderStatus} from './records';
-
-const localDateOf = (at: Instant): LocalDate => dayjs(at).format('YYYY-MM-DD');
 
 export function inSequence(orders: readonly Order[]): Order[] {
   return sortBy(orders, ['date', 'sequence', 'id']);

@@ -50,7 +50,8 @@ function listRule<
         spelling(Reflect.get(other, key) as string) === spelling(`${label}`);
       if (label && view.list(table).some(isTwin))
         throw new Refusal(`${key}Taken`);
-      const values = {...fields, ...derive?.(fields, now)} as Tables[T];
+      const entered: object = {...fields, ...derive?.(fields, now)};
+      const values = entered as Tables[T];
       if (!isNew) return update(table, ownRecord(context, table, id), values);
       checkIdIsFree(context, table, id);
       return [insert(table, {...values, id, companyId})];

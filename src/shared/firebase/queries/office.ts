@@ -1,4 +1,4 @@
-import type {SheetState} from '@/domain/day/records';
+import type {SheetState, Workday} from '@/domain/day/records';
 import type {Instant, LocalDate} from '@/domain/records/base';
 import type {Query} from '@/domain/records/query';
 
@@ -43,11 +43,12 @@ export interface ReviewFilter {
   date: LocalDate | null;
 }
 
-/** The newest sheets that pass the filter. */
+/** One page of the sheets that pass the filter, newest first. */
 export function sheetsToReview(
   companyId: string,
   {status, driverId, date}: ReviewFilter,
   limit: number,
+  after?: Pick<Workday, 'startedAt' | 'id'>,
 ): Query<'workdays'> {
   return {
     table: 'workdays',
@@ -57,7 +58,11 @@ export function sheetsToReview(
       ...(driverId ? [['driverId', '==', driverId] as const] : []),
       ...(date ? [['date', '==', date] as const] : []),
     ],
-    orderBy: [['startedAt', 'desc']],
+    orderBy: [
+      ['startedAt', 'desc'],
+      ['id', 'desc'],
+    ],
+    after: after && [after.startedAt, after.id],
     limit,
   };
 }

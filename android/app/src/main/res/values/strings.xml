@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DriverDailyReport</string>
+    <string name="app_name">Daily Report</string>
 </resources>

@@ -4,6 +4,12 @@ export const common = defineTexts({
   save: {en: 'Save', nl: 'Opslaan', fr: 'Enregistrer'},
   cancel: {en: 'Cancel', nl: 'Annuleren', fr: 'Annuler'},
   close: {en: 'Close', nl: 'Sluiten', fr: 'Fermer'},
+  done: {en: 'Done', nl: 'Klaar', fr: 'Terminé'},
+  searchForMore: {
+    en: 'Search to find the others.',
+    nl: 'Zoek om de andere te vinden.',
+    fr: 'Lancez une recherche pour trouver les autres.',
+  },
   add: {en: 'Add', nl: 'Toevoegen', fr: 'Ajouter'},
   edit: {en: 'Edit', nl: 'Bewerken', fr: 'Modifier'},
   delete: {en: 'Delete', nl: 'Verwijderen', fr: 'Supprimer'},

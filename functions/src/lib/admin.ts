@@ -62,7 +62,7 @@ export async function readRecord<T extends Exclude<Table, 'messages'>>(
 const fieldOf = (field: string): string | FieldPath =>
   field === 'id' ? FieldPath.documentId() : field;
 
-function toFirestoreQuery(query: Query): FirestoreQuery {
+function toFirestoreQuery<T extends Table>(query: Query<T>): FirestoreQuery {
   const {table, parentId, id, where = [], orderBy = [], after, limit} = query;
   const parentField = table !== 'messages' && parentFieldOf(table);
   let built: FirestoreQuery = docOf(table, 'any', parentId).parent;
@@ -87,7 +87,7 @@ export async function readQuery<T extends Table>(
   query: Query<T>,
   transaction?: Transaction,
 ): Promise<Tables[T][]> {
-  const built = toFirestoreQuery(query as Query);
+  const built = toFirestoreQuery(query);
   const {docs} = await (transaction ? transaction.get(built) : built.get());
   return docs.map(doc => decodeRecord<Tables[T]>(doc.id, doc.data()));
 }

@@ -1,4 +1,6 @@
-export type Parties =
+import type {User} from '../company/records';
+
+type Parties =
   | {kind: 'group'; driverId: string}
   | {kind: 'direct'; userIds: readonly string[]};
 
@@ -17,6 +19,16 @@ export function partiesOf(conversationId: string): Parties {
   return kind === 'group'
     ? {kind, driverId: first}
     : {kind: 'direct', userIds: [first, second]};
+}
+
+export function isMember(
+  conversationId: string,
+  {id, role}: Pick<User, 'id' | 'role'>,
+): boolean {
+  const parties = partiesOf(conversationId);
+  return parties.kind === 'group'
+    ? role === 'manager' || parties.driverId === id
+    : parties.userIds.includes(id);
 }
 
 /** Whom the conversation is with, for this member. Null stands for Management. */

@@ -1,8 +1,8 @@
-import {deburr, orderBy, uniq} from 'es-toolkit';
+import {orderBy, uniq} from 'es-toolkit';
 import type {PendingChange} from '../changes/change';
 import type {User} from '../company/records';
 import type {RecordView} from '../records/tables';
-import {groupIdOf, partnerIdOf} from './conversationId';
+import {groupIdOf, isMember, partnerIdOf} from './conversationId';
 import {
   knownMessages,
   stateOf,
@@ -35,31 +35,24 @@ export function inboxOf(
       .filter(({kind}) => kind === 'message')
       .flatMap(({writes}) => writes.map(({parentId}) => parentId)),
     ...startedIds,
-  ]).map((conversationId): InboxRow => {
-    const last = knownMessages(view, conversationId).at(-1);
-    return {
-      conversationId,
-      partnerId: partnerIdOf(conversationId, user.id),
-      last,
-      state:
-        last?.senderId === user.id
-          ? stateOf(last, view.get('conversations', conversationId), changes)
-          : null,
-      unread: unreadCount(view, conversationId, user.id),
-    };
-  });
+  ])
+    .filter(conversationId => isMember(conversationId, user))
+    .map((conversationId): InboxRow => {
+      const last = knownMessages(view, conversationId).at(-1);
+      return {
+        conversationId,
+        partnerId: partnerIdOf(conversationId, user.id),
+        last,
+        state:
+          last?.senderId === user.id
+            ? stateOf(last, view.get('conversations', conversationId), changes)
+            : null,
+        unread: unreadCount(view, conversationId, user.id),
+      };
+    });
   return orderBy(
     rows,
     [row => row.partnerId === null, row => row.last?.sentAt ?? Infinity],
     ['desc', 'desc'],
   );
-}
-
-const folded = (text: string): string => deburr(text).toLowerCase();
-
-/** Every typed word occurs in the name, whatever its case and accents. */
-export function matchesName(name: string, typed: string): boolean {
-  return folded(typed)
-    .split(/\s+/)
-    .every(word => folded(name).includes(word));
 }

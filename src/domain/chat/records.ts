@@ -1,6 +1,13 @@
-import type {CompanyRecord, Instant} from '../records/base';
+import type {CompanyRecord, Instant, Language} from '../records/base';
 
 export const MAX_MESSAGE_LENGTH = 2000;
+
+/** What a driver calls the managers, in the app and in notifications. */
+export const MANAGEMENT: Record<Language, string> = {
+  en: 'Management',
+  nl: 'Kantoor',
+  fr: 'Exploitation',
+};
 
 /**
  * Written by the server. The id names the members: `group_{driverId}` for a

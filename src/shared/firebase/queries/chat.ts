@@ -1,5 +1,5 @@
 import type {Actor} from '@/domain/changes/command';
-import type {Position} from '@/domain/chat/order';
+import {NEWEST_FIRST, type Position} from '@/domain/chat/order';
 import {PAGE_SIZE} from '@/domain/chat/span';
 import type {Instant} from '@/domain/records/base';
 import type {Query} from '@/domain/records/query';
@@ -12,11 +12,7 @@ export function latestMessages(
     table: 'messages',
     parentId: conversationId,
     where: [['companyId', '==', companyId]],
-    orderBy: [
-      ['sentAt', 'desc'],
-      ['ordinal', 'desc'],
-      ['id', 'desc'],
-    ],
+    orderBy: NEWEST_FIRST,
     limit: PAGE_SIZE,
   };
 }
@@ -44,6 +40,13 @@ export function messagesBefore(
     ...latestMessages(companyId, conversationId),
     after: [sentAt, ordinal, id],
   };
+}
+
+export function messageById(
+  conversationId: string,
+  id: string,
+): Query<'messages'> {
+  return {table: 'messages', parentId: conversationId, id};
 }
 
 export function latestNotifications({

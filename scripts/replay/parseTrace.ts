@@ -63,6 +63,7 @@ export function parseTrace(csv: Buffer): Fix[] {
   for (const delimiter of [',', ';', '\t']) {
     const rows = parse(csv, {
       delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
       bom: true,
       info: true,
       comment: '#',

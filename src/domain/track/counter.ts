@@ -32,7 +32,7 @@ export interface Counter {
 export interface Counted {
   counter: Counter | null;
   /** How the fix follows the one before it. Null if it was too soon or too vague. */
-  step: 'steady' | 'jump' | 'afterGap' | null;
+  step: 'steady' | 'jump' | null;
   /** A stretch that this fix completed. */
   sealed: Stretch | null;
 }
@@ -72,7 +72,7 @@ function isComplete({fromAt, toAt, points: [first]}: Stretch): boolean {
 
 /** Under a roof fixes turn vague. They add no distance, but tell parked from gone. */
 function afterVagueFix(counter: Counter, fix: Fix): Counter {
-  if (fix.at <= counter.tail.toAt) return counter;
+  if (fix.at - counter.tail.toAt < MIN_INTERVAL_MS) return counter;
   return atSameSpot(counter, fix) && !endsGap(counter, fix)
     ? {...counter, tail: {...counter.tail, toAt: fix.at}, lostSight: false}
     : {...counter, lostSight: true};
@@ -98,7 +98,7 @@ export function countFix(previous: Counter | null, fix: Fix): Counted {
   const unused = {counter: previous, step: null, sealed: null};
   if (!isAccurate(fix))
     return {...unused, counter: previous && afterVagueFix(previous, fix)};
-  if (!previous) return {counter: startAt(fix), step: 'afterGap', sealed: null};
+  if (!previous) return {counter: startAt(fix), step: 'steady', sealed: null};
 
   const settled = withoutStray(previous, fix);
   const {last, tail} = settled;
@@ -117,7 +117,7 @@ export function countFix(previous: Counter | null, fix: Fix): Counted {
       ...(gap ? startAt(fix) : extend(base, fix, jump)),
       beforeSilence: fix.at - last.at > SILENCE_MS ? base : null,
     },
-    step: gap ? 'afterGap' : jump ? 'jump' : 'steady',
+    step: jump ? 'jump' : 'steady',
     sealed: seals ? tail : null,
   };
 }

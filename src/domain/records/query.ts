@@ -1,4 +1,4 @@
-import type {Table, Tables} from './tables';
+import {parentFieldOf, type Table, type Tables} from './tables';
 
 type Scalar = string | number | boolean | null;
 
@@ -18,20 +18,29 @@ type FieldOf<T extends Table> = T extends Table
  * A query as plain data, so that Firestore, the phone's copy and the index test
  * all read the same definition. The field `id` stands for the document's id.
  */
-export interface Query<T extends Table = Table> {
+export interface Query<T extends Table = Table, F extends string = FieldOf<T>> {
   table: T;
   /** Required for the tables in `parentFields`: it selects that parent's records. */
   parentId?: string;
   /** Reads this one document instead of a list. */
   id?: string;
-  where?: readonly Filter<FieldOf<T>>[];
-  orderBy?: readonly (readonly [
-    field: FieldOf<T>,
-    direction: 'asc' | 'desc',
-  ])[];
+  where?: readonly Filter<F>[];
+  orderBy?: readonly (readonly [field: F, direction: 'asc' | 'desc'])[];
   /** Starts after these values, one per `orderBy` field. */
   after?: readonly Scalar[];
   limit?: number;
+}
+
+/** Every filter that Firestore gets. Messages have their parent in the path instead. */
+export function filtersOf({
+  table,
+  parentId = '',
+  where = [],
+}: Query): readonly Filter[] {
+  const parentField = parentFieldOf(table);
+  return parentField && table !== 'messages'
+    ? [...where, [parentField, '==', parentId]]
+    : where;
 }
 
 const valueOf = (record: object, field: string): Scalar =>

@@ -68,10 +68,12 @@ export function refOf(table: Table, record: {id: string}): RecordRef {
   };
 }
 
+export function collectionOf(table: Table, parentId: string): string {
+  return table === 'messages' ? `conversations/${parentId}/messages` : table;
+}
+
 export function pathOf({table, id, parentId}: RecordRef): string {
-  return table === 'messages'
-    ? `conversations/${parentId}/messages/${id}`
-    : `${table}/${id}`;
+  return `${collectionOf(table, parentId)}/${id}`;
 }
 
 /** Read access to records. `list` returns the same array until its records change. */

@@ -1,0 +1,33 @@
+import type {Workday} from '@/domain/day/records';
+import type {Query} from '@/domain/records/query';
+
+type SheetRef = Pick<Workday, 'id' | 'companyId' | 'driverId'>;
+
+const under = ({id, companyId, driverId}: SheetRef) =>
+  ({
+    parentId: id,
+    where: [
+      ['companyId', '==', companyId],
+      ['driverId', '==', driverId],
+    ],
+  }) as const;
+
+export const workdayById = (id: string): Query<'workdays'> => ({
+  table: 'workdays',
+  id,
+});
+
+export const stopsOf = (workday: SheetRef): Query<'stops'> => ({
+  table: 'stops',
+  ...under(workday),
+});
+
+export const activitiesOf = (workday: SheetRef): Query<'activities'> => ({
+  table: 'activities',
+  ...under(workday),
+});
+
+export const pointsOf = (workday: SheetRef): Query<'locationPoints'> => ({
+  table: 'locationPoints',
+  ...under(workday),
+});

@@ -39,8 +39,8 @@ export function DateTimeField({
       label={`${field.label}, ${t(`common.${mode}`)}`}
       value={value === null ? null : parts[mode]}
       onChange={part => {
-        const {date, time} = {...parts, [mode]: part};
-        onChange(dayjs(`${date}T${time}`).valueOf(), mode);
+        const next = {...parts, [mode]: part};
+        onChange(dayjs(`${next.date}T${next.time}`).valueOf(), mode);
       }}
     />
   );

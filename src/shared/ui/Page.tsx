@@ -1,5 +1,4 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {
@@ -7,6 +6,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {TabBarHeight} from '@/shared/navigation/tabBarHeight';
 
 /** Room under a focused field, so that its error shows too. */
 const FIELD_CLEARANCE = 56;
@@ -30,8 +30,8 @@ export function Page({
   testID,
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottom = aboveTabs ? 0 : insets.bottom;
+  const {bottom} = insets;
+  const tabBarHeight = useContext(TabBarHeight);
   const [footerHeight, setFooterHeight] = useState(0);
   const column = cn('w-full self-center', !wide && 'max-w-[720px]');
   const paddingBottom = footer ? 0 : bottom;
@@ -55,7 +55,7 @@ export function Page({
         </View>
       )}
       {!!footer && (
-        <KeyboardStickyView offset={{opened: bottom}}>
+        <KeyboardStickyView offset={{opened: bottom + tabBarHeight}}>
           <View
             className="border-t border-line bg-card"
             style={{paddingBottom: bottom}}>

@@ -1,0 +1,3 @@
+import type {ScreenSet} from './screenSet';
+
+export const officeScreens = {} satisfies ScreenSet;

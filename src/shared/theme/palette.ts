@@ -10,7 +10,7 @@ export type Scheme = 'light' | 'dark';
 export type Palette = Record<ColorToken, string>;
 
 /** Shown until a company is known. */
-export const DEFAULT_BRAND_COLOR = '#1d4f91';
+export const DEFAULT_BRAND_COLOR = '#0b5cad';
 
 const WHITE = '#ffffff';
 const BLACK = '#000000';

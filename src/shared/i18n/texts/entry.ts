@@ -40,6 +40,11 @@ export const entry = defineTexts({
     nl: 'Andere bedrijfscode gebruiken',
     fr: 'Changer de code d’entreprise',
   },
+  expired: {
+    en: 'Sign in again to carry on. Your unsent changes are kept.',
+    nl: 'Meld je opnieuw aan om verder te gaan. Je niet-verzonden wijzigingen blijven bewaard.',
+    fr: 'Reconnectez-vous pour continuer. Vos modifications non envoyées sont conservées.',
+  },
   demo: {
     code: {
       en: 'This is the demo. Its code is {{code}}.',
@@ -58,7 +63,7 @@ export const entry = defineTexts({
       nl: 'Een bedrijfscode heeft 4 tot 12 letters of cijfers',
       fr: 'Un code d’entreprise compte 4 à 12 lettres ou chiffres',
     },
-    notFound: {
+    companyNotFound: {
       en: 'Company not found',
       nl: 'Bedrijf niet gevonden',
       fr: 'Entreprise introuvable',
@@ -83,15 +88,20 @@ export const entry = defineTexts({
       nl: 'Dit account hoort niet bij dit bedrijf',
       fr: 'Ce compte n’appartient pas à cette entreprise',
     },
-    deactivated: {
+    accountDisabled: {
       en: 'This account is deactivated. Ask the office.',
       nl: 'Dit account is gedeactiveerd. Vraag het na bij het kantoor.',
       fr: 'Ce compte est désactivé. Contactez le bureau.',
     },
-    tooManyTries: {
+    tooManyAttempts: {
       en: 'Too many attempts. Wait a few minutes and try again.',
       nl: 'Te veel pogingen. Wacht enkele minuten en probeer opnieuw.',
       fr: 'Trop de tentatives. Réessayez dans quelques minutes.',
+    },
+    storageFailed: {
+      en: 'Can’t open this device’s storage. Free some space and try again.',
+      nl: 'De opslag van dit toestel gaat niet open. Maak ruimte vrij en probeer opnieuw.',
+      fr: 'Le stockage de cet appareil est inaccessible. Libérez de l’espace et réessayez.',
     },
     unreachable: {
       en: "Can't reach the server, try again",

@@ -70,7 +70,7 @@ export function onLocationPermissionChange(listener: () => void): () => void {
 
 /** Null where an app cannot open the settings. */
 export const openLocationSettings:
-  ((permission: LocationPermission) => Promise<void>) | null = ({
+  ((problem: {switchedOff: boolean}) => Promise<void>) | null = ({
   switchedOff,
 }) =>
   switchedOff && Platform.OS === 'android'

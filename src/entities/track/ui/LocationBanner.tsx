@@ -1,0 +1,13 @@
+import type {ReactNode} from 'react';
+import {appConfig} from '@/shared/config/appConfig';
+import {DemoDriveButton} from './DemoDriveButton';
+import {PermissionBanner} from './PermissionBanner';
+
+export function LocationBanner(): ReactNode {
+  return (
+    <>
+      <PermissionBanner />
+      {appConfig.demo && <DemoDriveButton />}
+    </>
+  );
+}

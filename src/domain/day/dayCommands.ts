@@ -1,6 +1,6 @@
 import {maxBy, minBy, union} from 'es-toolkit';
 import {accept, type CommandContext} from '../changes/command';
-import {insert, update} from '../changes/writes';
+import {insert, update, type Write} from '../changes/writes';
 import type {Instant} from '../records/base';
 import {localDateOf} from './dates';
 import {withFields} from './edited';
@@ -46,6 +46,15 @@ const shiftsOf = ({view, userId}: CommandContext): NamedSpan[] =>
     .filter(({driverId}) => driverId === userId)
     .map(spanOfShift);
 
+const lockDate = ({id: workdayId, companyId, driverId, date}: Workday): Write =>
+  insert('dayLocks', {
+    id: `${driverId}_${date}`,
+    companyId,
+    driverId,
+    date,
+    workdayId,
+  });
+
 export function startDay({
   vehicleId,
   trailerId,
@@ -69,41 +78,31 @@ export function startDay({
     );
     if (refusal) return refusal;
 
-    const workdayId = newId();
-    const date = localDateOf(now);
+    const workday: Workday = {
+      id: newId(),
+      companyId,
+      driverId,
+      date: localDateOf(now),
+      vehicleId,
+      trailerId,
+      startOdometer,
+      disputedOdometer,
+      endOdometer: null,
+      startedAt: now,
+      closedAt: null,
+      amended: [],
+      gpsKm: 0,
+      gpsCoverage: 'none',
+      status: 'open',
+      reviewComment: null,
+      reviewedBy: null,
+      live: {state: 'driving', since: now, stopName: null, missing: {}},
+      updatedAt: null,
+    };
     return accept({
       kind: 'startDay',
-      workdayId,
-      writes: [
-        insert('workdays', {
-          id: workdayId,
-          companyId,
-          driverId,
-          date,
-          vehicleId,
-          trailerId,
-          startOdometer,
-          disputedOdometer,
-          endOdometer: null,
-          startedAt: now,
-          closedAt: null,
-          amended: [],
-          gpsKm: 0,
-          gpsCoverage: 'none',
-          status: 'open',
-          reviewComment: null,
-          reviewedBy: null,
-          live: {state: 'driving', since: now, stopName: null, missing: {}},
-          updatedAt: null,
-        }),
-        insert('dayLocks', {
-          id: `${driverId}_${date}`,
-          companyId,
-          driverId,
-          date,
-          workdayId,
-        }),
-      ],
+      workdayId: workday.id,
+      writes: [insert('workdays', workday), lockDate(workday)],
     });
   };
 }
@@ -120,8 +119,6 @@ function moveStart(
     typed,
     shifts.map(({end}) => end),
   );
-  if (localDateOf(startedAt) !== workday.date)
-    return refuse({cause: 'otherDate'}, 'startedAt');
   if (startedAt > tapTimeOf(sheet, context.now))
     return refuse({cause: 'inFuture'}, 'startedAt');
   const first = minBy(spansOf(sheet, context.view), ({start}) => start);
@@ -135,6 +132,7 @@ function moveStart(
   return {
     ...workday,
     startedAt,
+    date: localDateOf(startedAt),
     amended: union(workday.amended, ['startedAt']),
   };
 }
@@ -220,9 +218,13 @@ export function editDay(workdayId: string, edit: DayEdit): DayCommand {
         ? {...edit, closedAt: undefined, endOdometer: undefined}
         : edit;
     const workday = editedDay(sheet, allowed, context);
-    return isRefusal(workday)
-      ? workday
-      : update('workdays', sheet.workday, workday);
+    if (isRefusal(workday)) return workday;
+    const needsLock =
+      workday.status === 'open' && workday.date !== sheet.workday.date;
+    return [
+      ...update('workdays', sheet.workday, workday),
+      ...(needsLock ? [lockDate(workday)] : []),
+    ];
   });
 }
 

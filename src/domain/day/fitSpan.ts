@@ -25,7 +25,7 @@ export function snapTo(
 interface Fitting<F> {
   wanted: NamedSpan;
   /** The record as it is, unless it is new. */
-  current: (Span & {amended: readonly F[]}) | undefined;
+  current: (NamedSpan & {amended: readonly F[]}) | undefined;
   /** The records that it may not overlap. */
   lane: readonly NamedSpan[];
   fields: readonly [start: F, end: F];
@@ -39,7 +39,7 @@ export function fitSpan<F extends RefusedField>(
 ): (Span & {amended: readonly F[]}) | Refusal {
   const startMoved = wanted.start !== current?.start;
   const endMoved = wanted.end !== (current?.end ?? null);
-  if (current && !startMoved && !endMoved) return current;
+  if (current?.kind === wanted.kind && !startMoved && !endMoved) return current;
 
   const {startedAt, closedAt} = sheet.workday;
   const otherEnds = lane

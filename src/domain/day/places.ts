@@ -1,5 +1,5 @@
 import {sortBy} from 'es-toolkit';
-import {getDistance} from 'geolib';
+import {metresBetween} from '../track/fixes';
 import type {Place} from './records';
 
 export const PLACE_RADIUS_M = 150;
@@ -13,7 +13,7 @@ export interface Position {
 export function metresTo({lat, lng}: Place, position: Position): number {
   return lat === null || lng === null
     ? Infinity
-    : getDistance({lat, lng}, {lat: position.lat, lng: position.lng});
+    : metresBetween({lat, lng}, position);
 }
 
 /** The places whose radius holds the position, nearest first. */

@@ -21,7 +21,6 @@ type Cause =
         | 'noTankCleaning'
         | 'endMissing'
         | 'inFuture'
-        | 'otherDate'
         | 'undoOutdated';
     }
   | {cause: 'endBeforeStart' | 'beforeDayStart' | 'afterDayEnd'; at: Instant}

@@ -73,15 +73,10 @@ export function spanFromTimes(
   };
 }
 
-/** The start stays on the sheet's date. */
+/** The start nearest to the present one, which may lie before midnight. */
 export function dayStartFromTime(time: TimeOfDay, {workday}: Sheet): Instant {
-  const day = dayjs(workday.startedAt);
-  return instantOf(time, {
-    current: workday.startedAt,
-    from: day.startOf('day').valueOf(),
-    to: day.endOf('day').valueOf(),
-    near: workday.startedAt,
-  });
+  const current = workday.startedAt;
+  return instantOf(time, {current, from: current, to: current, near: current});
 }
 
 /** The end nearest to the last record, however long ago the day was left open. */

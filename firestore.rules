@@ -52,7 +52,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return isText(value, 64);
+      return value.matches('[A-Za-z0-9-]+') && value.size() <= 64;
     }
 
     function isReading(value) {
@@ -105,11 +105,13 @@ service cloud.firestore {
       return isMine(day, 'driverId') && day.status in ['open', 'returned'];
     }
 
-    // Judged before the batch, because Submit also ends what still runs. A day that
-    // is made in this batch has passed its own rule.
+    // A day that carries this request's time is written in the same batch, so its own
+    // rule has judged the driver and the state before the batch. That lets Submit end
+    // what still runs, and saves two look-ups for each record.
     function mayEditDay(id) {
-      let path = dayPath(id);
-      return role() == 'driver' && (exists(path) ? isEditable(get(path).data) : existsAfter(path));
+      let day = getAfter(dayPath(id)).data;
+      return day.driverId == request.auth.uid
+        && (day.updatedAt == request.time || role() == 'driver' && isEditable(day));
     }
 
     function maySaveOnSheet(d) {

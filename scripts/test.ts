@@ -3,7 +3,6 @@ import {parseArgs} from 'node:util';
 import {partition} from 'es-toolkit';
 import {ensureChromium} from './lib/chromium';
 import {startEmulators} from './lib/emulators';
-import {watchFunctions} from './lib/functionsBundle';
 import {
   inRepo,
   interruption,
@@ -16,7 +15,7 @@ import {
 async function keepEmulatorsRunning(): Promise<void> {
   const interrupted = untilInterrupted();
   const emulators = await startEmulators();
-  await watchFunctions(emulators.functionsFolder);
+  await emulators.followSource();
   console.log('Ready for `npx jest FILE` and `npx playwright test FILE`.');
   await Promise.race([interrupted, emulators.ended]).finally(emulators.stop);
 }

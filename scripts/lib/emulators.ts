@@ -11,15 +11,15 @@ import {
   noMetadataServer,
   PROJECT_ID,
 } from './emulatorAccess';
-import {fillEmulatorFolder, FUNCTIONS_FOLDER} from './emulatorFolder';
+import {fillEmulatorFolder, followSource} from './emulatorFolder';
 import {assertFree, HOST, stackPorts, type Ports} from './ports';
 import {findOnPath, inRepo} from './script';
 
 const FIREBASE_TOOLS = 'firebase-tools@14.27.0';
 
 export interface Emulators {
-  /** The emulator reloads the functions when this folder changes. */
-  functionsFolder: string;
+  /** From now on, reloads the rules and the functions when their source changes. */
+  followSource(): Promise<void>;
   /** Rejects when the emulators end. */
   ended: Promise<never>;
   /** Saves all accounts and documents, for a later `importFrom`. */
@@ -140,7 +140,7 @@ export async function startEmulators({
 
   aimAdminAtEmulators(ports);
   return {
-    functionsFolder: path.join(folder, FUNCTIONS_FOLDER),
+    followSource: () => followSource(folder),
     ended,
     save: target => exportData(ports, target),
     stop,

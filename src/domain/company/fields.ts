@@ -1,14 +1,8 @@
 import {boolean, string, type StringSchema} from 'yup';
 
-/** A schema's error message is one of these. A limit follows after a colon. */
+/** A form field's error message is one of these. A limit follows after a colon. */
 export type FieldProblem =
-  | 'required'
-  | 'tooLong'
-  | 'tooShort'
-  | 'badCode'
-  | 'badEmail'
-  | 'badColor'
-  | 'badOdometer';
+  'required' | 'tooLong' | 'tooShort' | 'badEmail' | 'badColor' | 'badOdometer';
 
 /** Required text, cleaned before it is checked. */
 export function text(

@@ -2,6 +2,7 @@ import {colord} from 'colord';
 import dayjs from 'dayjs';
 import {number, object, string, type InferType} from 'yup';
 import {dayLimits} from '../day/records';
+import {readNumber} from '../input/numbers';
 import {languages} from '../records/base';
 import {companyCodeSchema, emailSchema} from './entry';
 import {flag, optionalText, recordId, text} from './fields';
@@ -30,6 +31,11 @@ export const trailerSchema = object({
 
 export const vehicleSchema = trailerSchema.shape({
   lastOdometer: number()
+    .transform((_, typed) => {
+      if (typeof typed !== 'string') return typed;
+      const reading = readNumber('odometer', typed);
+      return reading.type === 'read' ? reading.value : NaN;
+    })
     .typeError('badOdometer')
     .required('required')
     .integer('badOdometer')
@@ -71,6 +77,4 @@ export const companySchema = brandSchema.shape({
   defaultLanguage: string().required().oneOf(languages),
 });
 
-export const MAX_COMMENT_LENGTH = 1000;
-
-export const returnSchema = object({comment: text(MAX_COMMENT_LENGTH)});
+export const commentSchema = object({comment: optionalText(dayLimits.notes)});

@@ -1,6 +1,6 @@
-import {deburr} from 'es-toolkit';
 import type {AnyObject, ObjectSchema} from 'yup';
 import {insert, update} from '../../changes/writes';
+import {plainName} from '../../input/text';
 import type {Instant} from '../../records/base';
 import type {Query} from '../../records/query';
 import type {Tables} from '../../records/tables';
@@ -21,9 +21,7 @@ import {
 
 /** `1-ABC-123` and `1 abc 123` are one plate. */
 const spelling = (label: string): string =>
-  deburr(label)
-    .toUpperCase()
-    .replace(/[\s.-]/g, '');
+  plainName(label).replace(/[\s.-]/g, '');
 
 /** Saves a record of an admin's list, in which no two records share `key`. */
 function listRule<

@@ -1,19 +1,20 @@
-import {number, object, string, type InferType} from 'yup';
+import {number, string, type InferType} from 'yup';
 import {update} from '../../changes/writes';
-import {optionalText, recordId} from '../fields';
+import {recordId} from '../fields';
 import {Refusal} from '../reasons';
-import {MAX_COMMENT_LENGTH} from '../schemas';
+import {commentSchema} from '../schemas';
 import {ownRecord, type CallRule} from './rule';
 
-const decisionSchema = object({
-  id: recordId,
-  decision: string()
-    .required()
-    .oneOf(['approved', 'returned'] as const),
-  comment: optionalText(MAX_COMMENT_LENGTH),
-  /** The sheet's `updatedAt` as the manager saw it. It tells one submission from the next. */
-  submittedAt: number().required(),
-}).exact();
+const decisionSchema = commentSchema
+  .shape({
+    id: recordId,
+    decision: string()
+      .required()
+      .oneOf(['approved', 'returned'] as const),
+    /** The sheet's `updatedAt` as the manager saw it. It tells one submission from the next. */
+    submittedAt: number().required(),
+  })
+  .exact();
 
 export const reviewSheet: CallRule<InferType<typeof decisionSchema>> = {
   access: 'manager',

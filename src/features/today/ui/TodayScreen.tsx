@@ -1,0 +1,58 @@
+import {FlashList} from '@shopify/flash-list';
+import {upperFirst} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {NoDrivers} from '@/entities/fleet/ui/NoDrivers';
+import {StaleBanner} from '@/entities/fleet/ui/StaleBanner';
+import {formatLongDate} from '@/shared/i18n/format';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {LoadingState} from '@/shared/ui/LoadingState';
+import {Page} from '@/shared/ui/Page';
+import {SearchField} from '@/shared/ui/SearchField';
+import {Text} from '@/shared/ui/Text';
+import {useToday} from '../model/useToday';
+import {TodayCounts} from './TodayCounts';
+import {TodayRow} from './TodayRow';
+
+const MOST_WITHOUT_SEARCH = 8;
+
+export function TodayScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {date, everyone, matches, search, setSearch, loading, stale} =
+    useToday();
+  if (loading) return <LoadingState />;
+  if (everyone.length === 0) return <NoDrivers />;
+
+  return (
+    <Page wide scroll={false}>
+      <FlashList
+        data={matches}
+        keyExtractor={({driver}) => driver.id}
+        getItemType={({group}) => group}
+        keyboardShouldPersistTaps="handled"
+        // A driver who starts moves to the top, and should be seen there.
+        maintainVisibleContentPosition={{disabled: true}}
+        renderItem={({item}) => <TodayRow {...item} date={date} />}
+        ListEmptyComponent={<EmptyState message={t('common.noMatches')} />}
+        ListHeaderComponent={
+          <View className="gap-3 p-4">
+            <Text variant="title" role="heading">
+              {upperFirst(formatLongDate(date))}
+            </Text>
+            {stale && <StaleBanner />}
+            <TodayCounts everyone={everyone} />
+            {(everyone.length > MOST_WITHOUT_SEARCH || search !== '') && (
+              <SearchField
+                testID="driver-search"
+                label={t('today.findDriver')}
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+          </View>
+        }
+      />
+    </Page>
+  );
+}

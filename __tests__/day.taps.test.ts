@@ -207,7 +207,7 @@ describe('Undo', () => {
     const stopId = day.visit('07:00', '07:30');
     const {undo} = day;
     day.do('07:30', deleteStop(day.id, stopId));
-    expect(day.attempt('07:30', undo).change).toBeNull();
+    expect(day.attempt('07:30', undo).cause).toBe('undoOutdated');
   });
 
   test.each([

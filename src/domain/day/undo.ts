@@ -14,10 +14,10 @@ const recordAt = (
 ): object | undefined => view.get(table, id, parentId);
 
 function wasOverwritten(write: Write, view: RecordView): boolean {
-  const record = write.op === 'update' && recordAt(view, write);
+  const record = {...recordAt(view, write)} as Fields;
   return (
-    Boolean(record) &&
-    !isEqual(pick(record as Fields, Object.keys(write.payload)), write.payload)
+    write.op === 'update' &&
+    !isEqual(pick(record, Object.keys(write.payload)), write.payload)
   );
 }
 

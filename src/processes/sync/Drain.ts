@@ -64,9 +64,10 @@ export class Drain {
 
   private nextWriteStep(): (() => Promise<void>) | undefined {
     const batch = this.batches.nextBatch();
-    return batch.length > 0
-      ? () => this.batches.send(batch).then(() => this.onLink('online'))
-      : undefined;
+    if (batch.length > 0)
+      return () => this.batches.send(batch).then(() => this.onLink('online'));
+    this.batches.resetLimit();
+    return undefined;
   }
 
   private nextCallStep(): (() => Promise<void>) | undefined {

@@ -51,10 +51,23 @@ export const sync = defineTexts({
     nl: 'Wacht op een wijziging hierboven',
     fr: 'Dépend d’une saisie ci-dessus',
   },
-  sheetOf: {
-    en: 'Day sheet of {{date}}',
-    nl: 'Dagrapport van {{date}}',
-    fr: 'Feuille de route du {{date}}',
+  field: {
+    sheet: {en: 'Day sheet', nl: 'Dagrapport', fr: 'Feuille de route'},
+    text: {en: 'Text', nl: 'Tekst', fr: 'Texte'},
+    from: {en: 'From', nl: 'Van', fr: 'Début'},
+    until: {en: 'Until', nl: 'Tot', fr: 'Fin'},
+    odometer: {en: 'Odometer', nl: 'Kilometerstand', fr: 'Kilométrage'},
+    litres: {en: 'Litres', nl: 'Liters', fr: 'Litres'},
+    consignmentNo: {
+      en: 'Consignment note',
+      nl: 'Vrachtbrief',
+      fr: 'Lettre de voiture',
+    },
+    pallets: {en: 'Pallets', nl: 'Pallets', fr: 'Palettes'},
+    rollContainers: {en: 'Roll containers', nl: 'Rolcontainers', fr: 'Rolls'},
+    address: {en: 'Address', nl: 'Adres', fr: 'Adresse'},
+    email: {en: 'Email', nl: 'E-mail', fr: 'E-mail'},
+    notes: {en: 'Note', nl: 'Opmerking', fr: 'Remarque'},
   },
   retryAll: {
     en: 'Retry all',

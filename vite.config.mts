@@ -3,7 +3,6 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
-import {releaseConfig} from './src/shared/config/settings.ts';
 import {emulatorAddresses, requiredImages} from './web/vitePlugins.mts';
 
 const inRepo = (file: string): string =>
@@ -14,8 +13,11 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 
 export default defineConfig(({mode}) => {
   const demo = mode === 'demo';
-  // Stops a release build that has no project to talk to.
-  if (!demo) releaseConfig(JSON.parse(readFileSync(settingsFile, 'utf8')));
+  const {firebase} = JSON.parse(readFileSync(settingsFile, 'utf8'));
+  if (!demo && !firebase.projectId)
+    throw new Error(
+      'A release build needs a Firebase project in app.settings.json: see docs/going-live.md.',
+    );
 
   return {
     root: inRepo('web'),

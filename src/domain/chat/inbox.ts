@@ -4,8 +4,8 @@ import type {User} from '../company/records';
 import type {RecordView} from '../records/tables';
 import {groupIdOf, isMember, partnerIdOf} from './conversationId';
 import {
-  knownMessages,
   stateOf,
+  threadOf,
   type MessageState,
   type ShownMessage,
 } from './thread';
@@ -38,14 +38,19 @@ export function inboxOf(
   ])
     .filter(conversationId => isMember(conversationId, user))
     .map((conversationId): InboxRow => {
-      const last = knownMessages(view, conversationId).at(-1);
+      const conversation = view.get('conversations', conversationId);
+      const last = threadOf(
+        view.list('messages', conversationId),
+        conversation,
+        null,
+      ).at(-1);
       return {
         conversationId,
         partnerId: partnerIdOf(conversationId, user.id),
         last,
         state:
           last?.senderId === user.id
-            ? stateOf(last, view.get('conversations', conversationId), changes)
+            ? stateOf(last, conversation, changes)
             : null,
         unread: unreadCount(view, conversationId, user.id),
       };

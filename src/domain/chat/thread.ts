@@ -6,6 +6,7 @@ import type {RecordView} from '../records/tables';
 import {partnerIdOf} from './conversationId';
 import {compareMessages} from './order';
 import type {Conversation, Message} from './records';
+import {isInSpan, type Span} from './span';
 
 const LATE_AFTER = 2 * MINUTE;
 
@@ -25,20 +26,17 @@ export function isLate(message: ShownMessage): boolean {
 }
 
 /** Oldest first. The conversation's preview stands in until that message itself is here. */
-export function knownMessages(
-  view: RecordView,
-  conversationId: string,
+export function threadOf(
+  onPhone: readonly ShownMessage[],
+  conversation: Conversation | undefined,
+  span: Span | null,
 ): ShownMessage[] {
-  const messages = new Map<string, ShownMessage>(
-    view.list('messages', conversationId).map(message => [message.id, message]),
-  );
-  const conversation = view.get('conversations', conversationId);
-  if (conversation) {
+  const messages = onPhone.filter(message => isInSpan(span, message));
+  if (conversation && !onPhone.some(({id}) => id === conversation.last.id)) {
     const {last, lastSentAt: sentAt} = conversation;
-    if (!messages.has(last.id))
-      messages.set(last.id, {...last, sentAt, writtenAt: sentAt});
+    messages.push({...last, sentAt, writtenAt: sentAt});
   }
-  return Array.from(messages.values()).sort(compareMessages);
+  return messages.sort(compareMessages);
 }
 
 export function changeOf(

@@ -63,3 +63,18 @@ export function latestNotifications({
     limit: PAGE_SIZE,
   };
 }
+
+export function latestWorkday(
+  companyId: string,
+  driverId: string,
+): Query<'workdays'> {
+  return {
+    table: 'workdays',
+    where: [
+      ['companyId', '==', companyId],
+      ['driverId', '==', driverId],
+    ],
+    orderBy: [['startedAt', 'desc']],
+    limit: 1,
+  };
+}

@@ -45,3 +45,9 @@ jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
 }));
+
+// The bottom sheet library earns this warning dozens of times on every render.
+const {warn} = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).startsWith('[Reanimated] Dependencies')) warn(...parts);
+};

@@ -46,8 +46,9 @@ jest.mock('@sentry/react-native', () => ({
   captureException: jest.fn(),
 }));
 
-// The bottom sheet library earns this warning dozens of times on every render.
+// The bottom sheet library earns these warnings on every render without a native view.
 const {warn} = console;
 console.warn = (...parts) => {
-  if (!String(parts[0]).startsWith('[Reanimated] Dependencies')) warn(...parts);
+  if (!/Dependencies should only|scrollable node handle/.test(parts[0]))
+    warn(...parts);
 };

@@ -31,7 +31,9 @@ export function NoticeHost({children}: PropsWithChildren): ReactNode {
       <View
         className="flex-1"
         collapsable={false}
-        importantForAccessibility={question ? 'no-hide-descendants' : 'auto'}>
+        importantForAccessibility={
+          isTop && question ? 'no-hide-descendants' : 'auto'
+        }>
         {children}
       </View>
       {isTop && question && <ConfirmDialog {...question} />}

@@ -2,13 +2,9 @@ import {randomUUID} from 'node:crypto';
 import type {InferType} from 'yup';
 import {insert, remove} from '../../../src/domain/changes/writes';
 import {newUser} from '../../../src/domain/company/calls/users';
-import {passwordSchema} from '../../../src/domain/company/entry';
 import {Refusal} from '../../../src/domain/company/reasons';
 import type {Company, User} from '../../../src/domain/company/records';
-import {
-  accountSchema,
-  companySchema,
-} from '../../../src/domain/company/schemas';
+import {companySchema, loginSchema} from '../../../src/domain/company/schemas';
 import {FORMAT_VERSION} from '../../../src/domain/records/tables';
 import {commitWrites, db, readQuery, stageWrites} from '../lib/admin';
 import {createLogin} from './logins';
@@ -16,8 +12,6 @@ import {companyByCode} from './queries';
 
 // For whoever holds the project's credentials. No callable leads here.
 // Each function throws yup's ValidationError or a Refusal.
-
-const loginSchema = accountSchema.shape({password: passwordSchema});
 
 type NewCompany = InferType<typeof companySchema> & {id?: string};
 type NewAccount = InferType<typeof loginSchema> & {

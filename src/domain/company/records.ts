@@ -35,6 +35,10 @@ export interface User extends CompanyRecord {
   active: boolean;
 }
 
+export function isActiveDriver({active, role}: User): boolean {
+  return active && role === 'driver';
+}
+
 /** Retired records leave the pickers but stay, so that old sheets can name them. */
 interface Retirable extends CompanyRecord {
   retired: boolean;

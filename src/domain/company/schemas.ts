@@ -4,7 +4,7 @@ import {number, object, string, type InferType} from 'yup';
 import {dayLimits} from '../day/records';
 import {readNumber} from '../input/numbers';
 import {languages} from '../records/base';
-import {companyCodeSchema, emailSchema} from './entry';
+import {companyCodeSchema, emailSchema, passwordSchema} from './entry';
 import {flag, optionalText, recordId, text} from './fields';
 import {roles, stopTypes} from './records';
 
@@ -61,6 +61,8 @@ export const accountSchema = userSchema
   .omit(['active'])
   .shape({email: emailSchema});
 export type AccountFields = InferType<typeof accountSchema>;
+
+export const loginSchema = accountSchema.shape({password: passwordSchema});
 
 export const brandSchema = object({
   brandColor: text(7, typed => {

@@ -1,7 +1,7 @@
 import {groupBy, maxBy, sortBy} from 'es-toolkit';
 import type {Workday} from '../day/records';
 import {openDayOf} from '../day/sheet';
-import type {User} from './records';
+import {isActiveDriver, type User} from './records';
 
 export const todayGroups = ['working', 'waiting', 'finished'] as const;
 
@@ -27,9 +27,7 @@ export function driversToday(
     if (open) return [{driver, workday: open, group: 'working'}];
     const workday = maxBy(days, day => day.startedAt);
     if (workday) return [{driver, workday, group: 'finished'}];
-    return driver.active && driver.role === 'driver'
-      ? [{driver, workday, group: 'waiting'}]
-      : [];
+    return isActiveDriver(driver) ? [{driver, workday, group: 'waiting'}] : [];
   });
   return sortBy(entries, [({group}) => todayGroups.indexOf(group)]);
 }

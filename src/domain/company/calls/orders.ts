@@ -5,7 +5,7 @@ import {runQuery, type Query} from '../../records/query';
 import {recordId} from '../fields';
 import {inSequence} from '../orderProgress';
 import {Refusal} from '../reasons';
-import type {Order} from '../records';
+import {isActiveDriver, type Order} from '../records';
 import {dateSchema, orderSchema} from '../schemas';
 import {
   checkIdIsFree,
@@ -45,8 +45,7 @@ type Planned = InferType<typeof plannedSchema>;
 function addOrder(id: string, fields: Planned, context: CallContext): Write {
   checkIdIsFree(context, 'orders', id);
   const driver = ownRecord(context, 'users', fields.driverId, 'notADriver');
-  if (!driver.active || driver.role !== 'driver')
-    throw new Refusal('notADriver');
+  if (!isActiveDriver(driver)) throw new Refusal('notADriver');
   const column = ordersIn(fields, context);
   if (column.length >= MAX_ORDERS_PER_DAY) throw new Refusal('tooManyOrders');
   return insert('orders', {

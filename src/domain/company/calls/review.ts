@@ -12,7 +12,7 @@ const decisionSchema = commentSchema
       .required()
       .oneOf(['approved', 'returned'] as const),
     /** The sheet's `updatedAt` as the manager saw it. It tells one submission from the next. */
-    submittedAt: number().required(),
+    submittedAt: number().defined().nullable(),
   })
   .exact();
 

@@ -1,4 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
+import {pick} from 'es-toolkit';
 import {useState} from 'react';
 import {
   useForm,
@@ -28,13 +29,19 @@ const refusedFields: Partial<Record<Reason, string>> = {
   commentRequired: 'comment',
 };
 
-export interface CallFormOptions<F extends FieldValues> {
+export interface Choice<V> {
+  value: V;
+  onChange: (value: V) => void;
+  testID: string;
+}
+
+interface CallFormOptions<F extends FieldValues> {
   schema: ObjectSchema<F>;
-  /** Read once: what a colleague changes meanwhile never replaces typed text. */
-  initial: NoInfer<F>;
-  /** The record to edit. Without it the form makes a new one. */
-  id?: string;
-  toCall: (save: Save<F>) => Call;
+  /** What a new record starts with. */
+  blank?: NoInfer<{[N in keyof F]: F[N] | ''}>;
+  /** The record to edit. It is read once: a colleague's change never replaces typed text. */
+  record?: NoInfer<F & {id: string}>;
+  toCall: (save: Save<F>, allFields: F) => Call;
   /** Takes the place of leaving the screen. */
   onSaved?: () => void;
 }
@@ -48,24 +55,28 @@ export interface CallForm<F extends FieldValues> {
     testID: string;
   };
   /** Props for a picker, chips or a switch. */
-  choice<N extends Path<F>>(
-    name: N,
-  ): {value: F[N]; onChange: (value: PathValue<F, N>) => void; testID: string};
+  choice<N extends Path<F>>(name: N): Choice<PathValue<F, N>>;
   isDirty: boolean;
   saving: boolean;
   save: () => Promise<void>;
+  /** Goes back without asking about unsaved input. */
+  leave: () => void;
 }
 
 /** A form that is checked by a callable's own schema and saved as a call to it. */
 export function useCallForm<F extends FieldValues>({
   schema,
-  initial,
-  id,
+  blank,
+  record,
   toCall,
   onSaved,
 }: CallFormOptions<F>): CallForm<F> {
   const {t} = useTranslation();
-  const [opened] = useState(() => ({fields: initial, newId: uuid()}));
+  const [opened] = useState(() => ({
+    id: record?.id ?? uuid(),
+    isNew: !record,
+    fields: (record ? pick(record, Object.keys(schema.fields)) : blank) as F,
+  }));
   const {control, formState, handleSubmit, setError, setValue} = useForm<F>({
     resolver: yupResolver(schema) as unknown as Resolver<F>,
     defaultValues: opened.fields as DefaultValues<F>,
@@ -103,12 +114,15 @@ export function useCallForm<F extends FieldValues>({
     }),
     isDirty,
     saving: isSubmitting,
+    leave,
     save: handleSubmit(async fields => {
-      const save: Save<F> = id
-        ? {id, isNew: false, fields: changedFields(opened.fields, fields)}
-        : {id: opened.newId, isNew: true, fields};
+      const {id, isNew} = opened;
+      const save: Save<F> = isNew
+        ? {id, isNew, fields}
+        : {id, isNew, fields: changedFields(opened.fields, fields)};
       const unchanged = Object.keys(save.fields).length === 0;
-      if (unchanged || (await queueCall(toCall(save), explain))) leave(onSaved);
+      if (unchanged || (await queueCall(toCall(save, fields), explain)))
+        leave(onSaved);
     }),
   };
 }

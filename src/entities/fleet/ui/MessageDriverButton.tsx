@@ -2,7 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {groupIdOf} from '@/domain/chat/conversationId';
-import type {User} from '@/domain/company/records';
+import {isActiveDriver, type User} from '@/domain/company/records';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {IconButton} from '@/shared/ui/IconButton';
 
@@ -10,7 +10,7 @@ import {IconButton} from '@/shared/ui/IconButton';
 export function MessageDriverButton({driver}: {driver: User}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  if (!driver.active || driver.role !== 'driver') return null;
+  if (!isActiveDriver(driver)) return null;
   return (
     <IconButton
       testID="message-driver"

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
-import {useMemo, useState} from 'react';
-import {byName} from '@/domain/company/byName';
+import {useState} from 'react';
 import {driversToday, type DriverToday} from '@/domain/company/today';
 import {localDateOf, MINUTE} from '@/domain/day/dates';
 import type {LocalDate} from '@/domain/records/base';
+import {useUsersByName} from '@/entities/fleet/model/useUsersByName';
 import {useLiveQuery} from '@/entities/ledger/model/useLiveQuery';
-import {useRecords} from '@/entities/ledger/model/useRecords';
+import type {WatchStatus} from '@/entities/ledger/model/watch';
 import {useActor} from '@/entities/session/model/sessionStore';
 import {
   openWorkdays,
@@ -21,25 +21,22 @@ interface Today {
   search: string;
   setSearch: (search: string) => void;
   loading: boolean;
-  stale: boolean;
+  status: WatchStatus;
 }
 
 export function useToday(): Today {
   const {companyId} = useActor();
   const date = localDateOf(useNow(MINUTE));
   const [search, setSearch] = useState('');
-  const users = useRecords('users');
+  const users = useUsersByName();
   const open = useLiveQuery(openWorkdays(companyId));
   const closed = useLiveQuery(
     workdaysClosedSince(companyId, dayjs(date).valueOf()),
   );
-  const sorted = useMemo(
-    () => byName(users, user => user.displayName),
-    [users],
-  );
+
   const workdays = [...open.records, ...closed.records];
-  const everyone = driversToday(sorted, workdays);
-  const statuses = [open.status, closed.status];
+  const everyone = driversToday(users, workdays);
+  const status = open.status === 'live' ? closed.status : open.status;
 
   return {
     date,
@@ -49,7 +46,7 @@ export function useToday(): Today {
       : everyone,
     search,
     setSearch,
-    loading: statuses.includes('loading') && workdays.length === 0,
-    stale: statuses.includes('offline') || statuses.includes('denied'),
+    loading: status === 'loading' && workdays.length === 0,
+    status,
   };
 }

@@ -19,7 +19,7 @@ const MOST_WITHOUT_SEARCH = 8;
 
 export function TodayScreen(): ReactNode {
   const {t} = useTranslation();
-  const {date, everyone, matches, search, setSearch, loading, stale} =
+  const {date, everyone, matches, search, setSearch, loading, status} =
     useToday();
   if (loading) return <LoadingState />;
   if (everyone.length === 0) return <NoDrivers />;
@@ -40,7 +40,7 @@ export function TodayScreen(): ReactNode {
             <Text variant="title" role="heading">
               {upperFirst(formatLongDate(date))}
             </Text>
-            {stale && <StaleBanner />}
+            <StaleBanner status={status} />
             <TodayCounts everyone={everyone} />
             {(everyone.length > MOST_WITHOUT_SEARCH || search !== '') && (
               <SearchField

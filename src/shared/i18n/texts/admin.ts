@@ -127,7 +127,6 @@ export const admin = defineTexts({
     fr: 'Le nouveau mot de passe fonctionnera dès son envoi.',
   },
   brand: {
-    title: {en: 'Brand colour', nl: 'Huiskleur', fr: 'Couleur de l’entreprise'},
     code: {en: 'Colour code', nl: 'Kleurcode', fr: 'Code couleur'},
     hint: {
       en: 'Everyone’s app takes this colour. Text stays readable on it.',

@@ -19,12 +19,6 @@ export const planning = defineTexts({
     nl: 'Opdracht toevoegen voor {{name}}',
     fr: 'Ajouter une mission pour {{name}}',
   },
-  newOrder: {en: 'New order', nl: 'Nieuwe opdracht', fr: 'Nouvelle mission'},
-  editOrder: {
-    en: 'Edit order',
-    nl: 'Opdracht bewerken',
-    fr: 'Modifier la mission',
-  },
   reorder: {
     en: 'Sequence for {{name}}',
     nl: 'Volgorde voor {{name}}',

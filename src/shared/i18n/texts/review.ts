@@ -21,7 +21,7 @@ export const review = defineTexts({
   allDone: {
     en: 'No day sheets are waiting for review.',
     nl: 'Er wachten geen dagrapporten op controle.',
-    fr: 'Aucune feuille de route n’attend de contrôle.',
+    fr: 'Aucune feuille de route n’attend de validation.',
   },
   noMatch: {
     en: 'No day sheets here. Try another state, driver or date.',

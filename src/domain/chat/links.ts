@@ -41,6 +41,8 @@ function splitAt(text: string, links: readonly Link[]): TextPart[] {
   const parts: TextPart[] = [];
   let end = 0;
   for (const {offset, ...link} of links) {
+    // Autolinker also reports an address inside another one.
+    if (offset < end) continue;
     parts.push({text: text.slice(end, offset)}, link);
     end = offset + link.text.length;
   }

@@ -29,7 +29,7 @@ function offerUndo(offer: UndoOffer): void {
 let lastTap = {button: '', at: 0};
 
 /** Timed on the monotonic clock, so that setting the phone's clock back locks no button. */
-function isSecondTap(button: string): boolean {
+export function isSecondTap(button: string): boolean {
   const at = performance.now();
   if (lastTap.button === button && at - lastTap.at < DOUBLE_TAP_MS) return true;
   lastTap = {button, at};

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {sendMessage} from '@/domain/chat/commands';
 import {perform} from '@/entities/ledger/model/perform';
+import {isSecondTap} from '@/entities/workday/model/oneTap';
 import {Chip} from '@/shared/ui/Chip';
 
 const replies = [
@@ -22,7 +23,7 @@ export function QuickReplies({
 }): ReactNode {
   const {t} = useTranslation();
   const send = (text: string): void => {
-    if (!isRepeatTap(`${conversationId}/${text}`))
+    if (!isSecondTap(`${conversationId}/${text}`))
       void perform(sendMessage(conversationId, text));
   };
   return (

@@ -1,3 +1,4 @@
+import {UnsentScreen} from '@/features/unsent/ui/UnsentScreen';
 import type {ScreenSet} from './screenSet';
 
-export const syncScreens = {} satisfies ScreenSet;
+export const syncScreens = {Unsent: UnsentScreen} satisfies ScreenSet;

@@ -76,6 +76,11 @@ export function pathOf({table, id, parentId}: RecordRef): string {
   return `${collectionOf(table, parentId)}/${id}`;
 }
 
+/** Where the phone files the record. */
+export function keyOf({table, parentId, id}: RecordRef): string {
+  return `${table}/${parentId}/${id}`;
+}
+
 /** Read access to records. `list` returns the same array until its records change. */
 export interface RecordView {
   get<T extends Table>(

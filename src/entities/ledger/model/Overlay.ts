@@ -1,7 +1,8 @@
+import {uniqBy} from 'es-toolkit';
 import {isCall, type PendingChange} from '@/domain/changes/change';
 import {applyWrite, type Write} from '@/domain/changes/writes';
 import {Shelves} from '@/domain/records/shelves';
-import {pathOf, type RecordRef} from '@/domain/records/tables';
+import {keyOf, type RecordRef} from '@/domain/records/tables';
 import {bearsStamp} from './ServerCopy';
 
 /** What screens show: the server's records with the queue laid over them. */
@@ -20,35 +21,30 @@ export class Overlay extends Shelves {
     removed: readonly PendingChange[],
     added: readonly PendingChange[],
   ): void {
-    const gone = new Set(removed);
-    const refs = new Map<string, RecordRef>();
-    for (const write of [...removed, ...added].flatMap(
-      change => change.writes,
-    )) {
-      refs.set(`${write.parentId}/${pathOf(write)}`, write);
-    }
-    for (const path of Array.from(refs.values(), pathOf)) {
-      this.queued.set(
-        path,
-        (this.queued.get(path) ?? []).filter(([change]) => !gone.has(change)),
-      );
+    for (const change of removed) {
+      for (const key of change.writes.map(keyOf)) {
+        const others = this.queued.get(key)?.filter(([by]) => by !== change);
+        if (others?.length) this.queued.set(key, others);
+        else this.queued.delete(key);
+      }
     }
     for (const change of added) {
-      change.writes.forEach(write =>
-        this.queued.get(pathOf(write))?.push([change, write]),
-      );
+      for (const write of change.writes) {
+        const writes = this.queued.get(keyOf(write)) ?? [];
+        writes.push([change, write]);
+        this.queued.set(
+          keyOf(write),
+          writes.sort(([a], [b]) => a.seq - b.seq),
+        );
+      }
     }
-    for (const path of Array.from(refs.values(), pathOf)) {
-      if (!this.queued.get(path)?.sort(([a], [b]) => a.seq - b.seq).length)
-        this.queued.delete(path);
-    }
-    this.redraw(refs.values());
+    this.redraw([...removed, ...added].flatMap(({writes}) => writes));
   }
 
-  redraw(refs: Iterable<RecordRef>): void {
-    for (const ref of refs) {
+  redraw(refs: readonly RecordRef[]): void {
+    for (const ref of uniqBy(refs, keyOf)) {
       const stored = this.stored.at(ref);
-      const record = (this.queued.get(pathOf(ref)) ?? [])
+      const record = (this.queued.get(keyOf(ref)) ?? [])
         .filter(([change]) =>
           change.hold
             ? this.stands(change)

@@ -1,7 +1,12 @@
 import {sortBy} from 'es-toolkit';
 import type {PendingChange} from '@/domain/changes/change';
 import type {StoredRecord} from '@/domain/records/base';
-import {refOf, type RecordRef, type Table} from '@/domain/records/tables';
+import {
+  keyOf,
+  refOf,
+  type RecordRef,
+  type Table,
+} from '@/domain/records/tables';
 
 // The keys of a user's store, in format version 1.
 
@@ -32,10 +37,10 @@ export const entryOf = {
     `change/${clientId}`,
     null,
   ],
-  record: (
-    {table, parentId, id}: RecordRef,
-    record: StoredRecord | undefined,
-  ): Entry => [`record/${table}/${parentId}/${id}`, record ?? null],
+  record: (ref: RecordRef, record: StoredRecord | undefined): Entry => [
+    `record/${keyOf(ref)}`,
+    record ?? null,
+  ],
   note: (key: string, value: unknown): Entry => [`note/${key}`, value],
 };
 

@@ -173,3 +173,12 @@ export const aMarker = (
   userId: user.id,
   readUpToAt,
 });
+
+export const aCursor = (user: User, prev: number, seq: number) => ({
+  id: `${user.id}_install`,
+  companyId: user.companyId,
+  userId: user.id,
+  prev,
+  seq,
+  changeIds: [randomUUID()],
+});

@@ -18,9 +18,9 @@ import {
   encodeRecord,
   type Fields,
 } from '../../../src/domain/records/instants';
-import type {Query} from '../../../src/domain/records/query';
+import {filtersOf, type Query} from '../../../src/domain/records/query';
 import {
-  parentFieldOf,
+  collectionOf,
   pathOf,
   type Table,
   type Tables,
@@ -62,13 +62,14 @@ export async function readRecord<T extends Exclude<Table, 'messages'>>(
 const fieldOf = (field: string): string | FieldPath =>
   field === 'id' ? FieldPath.documentId() : field;
 
-function toFirestoreQuery<T extends Table>(query: Query<T>): FirestoreQuery {
-  const {table, parentId, id, where = [], orderBy = [], after, limit} = query;
-  const parentField = table !== 'messages' && parentFieldOf(table);
-  let built: FirestoreQuery = docOf(table, 'any', parentId).parent;
+function toFirestoreQuery(query: Query): FirestoreQuery {
+  const {table, parentId = '', id, orderBy = [], after, limit} = query;
+  let built: FirestoreQuery = db().collection(collectionOf(table, parentId));
   if (id) built = built.where(fieldOf('id'), '==', id);
-  if (parentField && parentId) built = built.where(parentField, '==', parentId);
-  for (const [field, op, value] of where)
+  // Unlike a phone, the server may search across parents.
+  for (const [field, op, value] of parentId
+    ? filtersOf(query)
+    : (query.where ?? []))
     built = built.where(
       fieldOf(field),
       op,

@@ -1,17 +1,11 @@
+import {demoProject} from '../../src/shared/config/demoProject';
+import type {EmulatorAddresses} from '../../src/shared/config/settings';
 import {HOST, stackPorts, type Ports} from './ports';
 
 /** The `demo-` prefix keeps Firebase's tools away from every real service. */
-export const PROJECT_ID = 'demo-driver-report';
+export const PROJECT_ID = demoProject.config.firebase.projectId;
 
-/** Where the app finds the emulators. */
-export interface EmulatorAddress {
-  host: string;
-  authPort: number;
-  firestorePort: number;
-  functionsPort: number;
-}
-
-export function emulatorAddress(ports = stackPorts()): EmulatorAddress {
+export function emulatorAddress(ports = stackPorts()): EmulatorAddresses {
   return {
     host: HOST,
     authPort: ports.auth,

@@ -27,6 +27,13 @@ export interface Emulators {
   stop(): Promise<void>;
 }
 
+export function assertJava(): void {
+  if (spawnSync('java', ['-version']).status !== 0)
+    throw new Error(
+      'Java is missing. Install Java 17 or newer for the Firestore emulator.',
+    );
+}
+
 function findFirebase(): string {
   const found =
     findOnPath('firebase') ??
@@ -71,10 +78,7 @@ export async function startEmulators({
   ports = stackPorts(),
   importFrom,
 }: {ports?: Ports; importFrom?: string} = {}): Promise<Emulators> {
-  if (spawnSync('java', ['-version']).status !== 0)
-    throw new Error(
-      'Java is missing. Install Java 17 or newer for the Firestore emulator.',
-    );
+  assertJava();
   await assertFree(Object.values(omit(ports, ['web', 'secondWeb'])));
   const logFile = inRepo('.cache', `emulators-${ports.web}.log`);
   console.error(`Starting the emulators (log: ${logFile})`);

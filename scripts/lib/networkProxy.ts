@@ -8,11 +8,8 @@ import {
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
 import {delay} from 'es-toolkit';
-import {
-  emulatorAddress,
-  PROJECT_ID,
-  type EmulatorAddress,
-} from './emulatorAccess';
+import type {EmulatorAddresses} from '../../src/shared/config/settings';
+import {emulatorAddress, PROJECT_ID} from './emulatorAccess';
 import {HOST} from './ports';
 import {serveWebApp} from './webApp';
 
@@ -59,7 +56,7 @@ export class NetworkProxy {
     return proxy;
   }
 
-  get address(): EmulatorAddress {
+  get address(): EmulatorAddresses {
     const {port} = this.server.address() as AddressInfo;
     return {
       host: HOST,

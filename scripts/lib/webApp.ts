@@ -1,4 +1,4 @@
-import type {EmulatorAddress} from './emulatorAccess';
+import type {EmulatorAddresses} from '../../src/shared/config/settings';
 import {assertFree, HOST} from './ports';
 import {inRepo, succeeds, toolPath} from './script';
 
@@ -31,7 +31,7 @@ export interface WebServer {
 export async function serveWebApp(
   folder: string,
   port: number,
-  emulators: EmulatorAddress,
+  emulators: EmulatorAddresses,
 ): Promise<WebServer> {
   await assertFree([port]);
   const {preview} = await import('vite');

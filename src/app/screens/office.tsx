@@ -4,6 +4,7 @@ import {AdminScreen} from '@/features/admin/ui/AdminScreen';
 import {BrandScreen} from '@/features/admin/ui/BrandScreen';
 import {EditOrderScreen} from '@/features/planning/ui/EditOrderScreen';
 import {PlanningScreen} from '@/features/planning/ui/PlanningScreen';
+import {ManagerSheetScreen} from '@/features/review/ui/ManagerSheetScreen';
 import {ReviewScreen} from '@/features/review/ui/ReviewScreen';
 import {OrderDetailScreen} from '@/features/route/ui/OrderDetailScreen';
 import {RouteScreen} from '@/features/route/ui/RouteScreen';
@@ -17,6 +18,7 @@ export const officeScreens = {
   Planning: PlanningScreen,
   EditOrder: EditOrderScreen,
   Review: ReviewScreen,
+  ManagerSheet: ManagerSheetScreen,
   Admin: AdminScreen,
   AdminList: AdminListScreen,
   AdminEdit: AdminEditScreen,

@@ -30,11 +30,6 @@ export const review = defineTexts({
   },
   newer: {en: 'Newer', nl: 'Nieuwer', fr: 'Plus récentes'},
   older: {en: 'Older', nl: 'Ouder', fr: 'Plus anciennes'},
-  unavailable: {
-    en: 'This day sheet can’t be loaded. Check your connection.',
-    nl: 'Dit dagrapport kan niet worden geladen. Controleer je verbinding.',
-    fr: 'Impossible de charger cette feuille de route. Vérifiez votre connexion.',
-  },
   approve: {en: 'Approve', nl: 'Goedkeuren', fr: 'Approuver'},
   approveTitle: {
     en: 'Approve this day sheet?',

@@ -13,7 +13,10 @@ import {roles, stopTypes} from './records';
 export const dateSchema = string()
   .required()
   .length(10)
-  .test(date => dayjs(date).format('YYYY-MM-DD') === date);
+  .test({
+    skipAbsent: true,
+    test: date => dayjs(date).format('YYYY-MM-DD') === date,
+  });
 
 export const orderSchema = object({
   customerId: recordId.nullable(),

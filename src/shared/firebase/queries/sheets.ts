@@ -1,3 +1,4 @@
+import type {Actor} from '@/domain/changes/command';
 import type {Workday} from '@/domain/day/records';
 import type {Query} from '@/domain/records/query';
 
@@ -15,6 +16,19 @@ const under = ({id, companyId, driverId}: SheetRef) =>
 export const workdayById = (id: string): Query<'workdays'> => ({
   table: 'workdays',
   id,
+});
+
+export const ownLatestWorkdays = (
+  {companyId, userId}: Actor,
+  limit: number,
+): Query<'workdays'> => ({
+  table: 'workdays',
+  where: [
+    ['companyId', '==', companyId],
+    ['driverId', '==', userId],
+  ],
+  orderBy: [['startedAt', 'desc']],
+  limit,
 });
 
 export const stopsOf = (workday: SheetRef): Query<'stops'> => ({

@@ -1,6 +1,8 @@
 import {defineTexts} from '../defineTexts';
+import {ownSheet} from './ownSheet';
 
 export const sheet = defineTexts({
+  ...ownSheet,
   states: {
     open: {en: 'Open', nl: 'Open', fr: 'En cours'},
     submitted: {en: 'Submitted', nl: 'Ingediend', fr: 'Soumise'},

@@ -52,7 +52,7 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value.matches('[A-Za-z0-9-]+') && value.size() <= 64;
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
 
     function isReading(value) {
@@ -61,6 +61,10 @@ service cloud.firestore {
 
     function hasFields(d, fields) {
       return d.keys().hasOnly(fields) && d.get('stamps', {}) is map;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
     // The company's records
@@ -90,7 +94,7 @@ service cloud.firestore {
       allow get: if id == request.auth.uid && inMyCompany(resource.data);
       allow read: if inMyCompany(resource.data) && isActive();
       allow update: if id == request.auth.uid && isActive()
-        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['language', 'stamps'])
+        && changesOnly(['language', 'stamps'])
         && request.resource.data.language in ['nl', 'fr', 'en', null]
         && request.resource.data.get('stamps', {}) is map;
     }
@@ -126,12 +130,19 @@ service cloud.firestore {
     }
 
     match /workdays/{id} {
+      function isMissingCounts(counts) {
+        return counts.keys().hasOnly(['place', 'odometer', 'consignmentNo', 'count', 'litres'])
+          && counts.get('place', 0) is int && counts.get('odometer', 0) is int
+          && counts.get('consignmentNo', 0) is int && counts.get('count', 0) is int
+          && counts.get('litres', 0) is int;
+      }
+
       function isLiveStatus(live) {
         return live.keys().hasOnly(['state', 'since', 'stopName', 'missing'])
           && live.state in ['driving', 'at_stop', 'break', 'traffic', 'closed']
           && live.since is number
           && (live.stopName == null || isText(live.stopName, 200))
-          && live.missing.keys().hasOnly(['place', 'odometer', 'consignmentNo', 'count', 'litres']);
+          && isMissingCounts(live.missing);
       }
 
       function holdsLock(d) {
@@ -172,7 +183,7 @@ service cloud.firestore {
 
       function mayChange(before, d) {
         return isEditable(before)
-          && d.diff(before).affectedKeys().hasOnly(driverFields())
+          && changesOnly(driverFields())
           && d.status in [before.status, 'submitted']
           && (d.date == before.date || d.status != 'open' || holdsLock(d));
       }
@@ -188,13 +199,14 @@ service cloud.firestore {
     match /dayLocks/{id} {
       function guardsOpenDay(lock) {
         let day = getAfter(dayPath(lock.workdayId)).data;
-        return day.driverId == lock.driverId && day.date == lock.date && day.status == 'open';
+        return day.date == lock.date && day.status == 'open';
       }
 
+      // Any own day will do: a later edit in the batch may have moved it off this date.
       function mayPoint(d) {
         return isMine(d, 'driverId') && id == d.driverId + '_' + d.date
           && hasFields(d, ['companyId', 'driverId', 'date', 'workdayId', 'stamps'])
-          && guardsOpenDay(d)
+          && getAfter(dayPath(d.workdayId)).data.driverId == d.driverId
           && (resource == null || resource.data.workdayId == d.workdayId
             || !existsAfter(dayPath(resource.data.workdayId)) || !guardsOpenDay(resource.data));
       }
@@ -253,11 +265,11 @@ service cloud.firestore {
 
     // Location
 
-    function isNewOrMine(ownerField) {
-      return resource == null || isMine(resource.data, ownerField);
-    }
-
     match /places/{id} {
+      function isNewOrMine() {
+        return resource == null || isMine(resource.data, 'createdBy');
+      }
+
       function isPlace(d) {
         return hasFields(d, ['companyId', 'createdBy', 'customerId', 'label', 'lat', 'lng',
             'radiusM', 'address', 'timezone', 'stamps'])
@@ -270,9 +282,9 @@ service cloud.firestore {
       }
 
       allow read: if inMyCompany(resource.data) && isActive();
-      allow create, update: if isNewOrMine('createdBy') && isActive()
+      allow create, update: if isNewOrMine() && isActive()
         && isMine(request.resource.data, 'createdBy') && isPlace(request.resource.data);
-      allow delete: if isNewOrMine('createdBy') && isActive();
+      allow delete: if isNewOrMine() && isActive();
     }
 
     match /locationPoints/{id} {
@@ -282,17 +294,20 @@ service cloud.firestore {
           && d.points is list && d.points.size() <= 200;
       }
 
-      // Points travel behind Submit, so the sheet's state plays no part.
+      // Points travel behind Submit, so the sheet's state plays no part. The start
+      // may have been moved into a chunk since it was recorded.
       function isInsideMyDay(d) {
         let day = getAfter(dayPath(d.workdayId)).data;
         return isMine(d, 'driverId') && isMine(day, 'driverId')
-          && d.fromAt >= day.startedAt && (day.closedAt == null || d.toAt <= day.closedAt);
+          && d.toAt >= day.startedAt && (day.closedAt == null || d.toAt <= day.closedAt);
       }
 
       allow read: if isItsDriverOrManager();
-      allow create, update: if isNewOrMine('driverId') && role() == 'driver'
+      allow create: if role() == 'driver'
         && isInsideMyDay(request.resource.data) && isChunk(request.resource.data);
-      allow delete: if isNewOrMine('driverId') && role() == 'driver';
+      // No cursor covers points, so a lost reply brings the same chunk again.
+      allow update: if role() == 'driver' && isMine(resource.data, 'driverId')
+        && changesOnly(['stamps']) && isChunk(request.resource.data);
     }
 
     // Chat
@@ -304,19 +319,23 @@ service cloud.firestore {
         && (request.auth.uid in parts || parts[0] == 'group' && role() == 'manager');
     }
 
+    function namesColleagues(parts) {
+      return parts[0] == 'group'
+        ? parts.size() == 2 && inMyCompany(userOf(parts[1]))
+        : parts[0] == 'direct' && parts.size() == 3 && parts[1] < parts[2]
+          && inMyCompany(userOf(parts[1])) && inMyCompany(userOf(parts[2]));
+    }
+
+    function mayWriteIn(conversationId) {
+      return isMember(conversationId) && namesColleagues(conversationId.split('_'));
+    }
+
     match /conversations/{conversationId} {
       allow get: if isMember(conversationId) && (resource == null || inMyCompany(resource.data));
       allow list: if inMyCompany(resource.data) && request.auth.uid in resource.data.memberIds
         && isActive();
 
       match /messages/{id} {
-        function namesColleagues(parts) {
-          return parts[0] == 'group'
-            ? parts.size() == 2 && inMyCompany(userOf(parts[1]))
-            : parts[0] == 'direct' && parts.size() == 3 && parts[1] < parts[2]
-              && inMyCompany(userOf(parts[1])) && inMyCompany(userOf(parts[2]));
-        }
-
         function isMessage(d) {
           return hasFields(d, ['companyId', 'conversationId', 'senderId', 'clientId', 'text',
               'writtenAt', 'sentAt', 'ordinal', 'stamps'])
@@ -327,8 +346,8 @@ service cloud.firestore {
         }
 
         allow read: if inMyCompany(resource.data) && isMember(conversationId);
-        allow create: if isMine(request.resource.data, 'senderId') && isMember(conversationId)
-          && namesColleagues(conversationId.split('_')) && isMessage(request.resource.data);
+        allow create: if isMine(request.resource.data, 'senderId') && mayWriteIn(conversationId)
+          && isMessage(request.resource.data);
       }
     }
 
@@ -343,7 +362,7 @@ service cloud.firestore {
       allow read: if isMine(resource.data, 'userId') && isActive();
       allow read: if inMyCompany(resource.data) && isMember(resource.data.conversationId);
       allow create, update: if movesForward(request.resource.data)
-        && isMember(request.resource.data.conversationId);
+        && mayWriteIn(request.resource.data.conversationId);
     }
 
     match /notifications/{id} {

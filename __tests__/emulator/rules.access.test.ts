@@ -92,9 +92,9 @@ const collections = {
   },
   locationPoints: {
     record: (_, day) => records.aChunk(day),
-    change: {points: []},
+    change: {},
     filters: byDriver,
-    allowed: {...read(OWNER_AND_OFFICE), ...write(OWNER)},
+    allowed: {...read(OWNER_AND_OFFICE), create: OWNER, update: OWNER},
   },
   conversations: {
     record: owner =>

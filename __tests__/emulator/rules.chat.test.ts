@@ -126,6 +126,7 @@ test("no message goes to or comes from another company's user", async () => {
   expect(await send(driver1, across)).toBe('denied');
   expect(await send(outsider, across)).toBe('denied');
   expect(await send(outsider, group)).toBe('denied');
+  expect(await mark(outsider, group)).toBe('denied');
   expect(await send(outsider, group, {companyId: company.id})).toBe('denied');
 });
 

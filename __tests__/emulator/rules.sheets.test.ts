@@ -96,6 +96,14 @@ describe('starting a day', () => {
     expect(await rules.commit(start(aWorkday(driver)))).toBe('allowed');
   });
 
+  test('the lock of an open day cannot be pointed at an older sheet', async () => {
+    const {day: older} = await sheetIn('submitted');
+    await sheetIn('open');
+    expect(await rules.commit([insert('dayLocks', aLock(older))])).toBe(
+      'denied',
+    );
+  });
+
   test('a manager has no day', async () => {
     expect(
       await rulesFor(company.admin).commit(start(aWorkday(company.admin))),
@@ -113,6 +121,14 @@ describe('starting a day', () => {
     {startOdometer: dayLimits.odometer + 1},
     {startOdometer: '120450'},
     {gpsKm: -1},
+    {
+      live: {
+        state: 'driving',
+        since: START,
+        stopName: null,
+        missing: {place: {}},
+      },
+    },
     {
       live: {
         state: 'driving',
@@ -234,15 +250,17 @@ describe.each([
       await rules.commit([insert(table, {...make(day), id: theirs.id})]),
     ).toBe('denied');
   });
+});
 
-  test('can be deleted before they ever arrived', async () => {
-    expect(
-      await rules.commit([
-        remove(table, make(aWorkday(driver))),
-        remove('places', aPlace(driver)),
-      ]),
-    ).toBe('allowed');
-  });
+test('Undo deletes records that never arrived', async () => {
+  const day = aWorkday(driver);
+  expect(
+    await rules.commit([
+      remove('stops', aStop(day)),
+      remove('activities', anActivity(day)),
+      remove('places', aPlace(driver)),
+    ]),
+  ).toBe('allowed');
 });
 
 test('a stop cannot be moved off an approved sheet', async () => {
@@ -335,13 +353,30 @@ describe('points', () => {
   );
 
   test.each([
-    ['before the start', [START - 1, START]],
+    ['before the start', [START - 2, START - 1]],
     ['after the end', [START, SUBMITTED.closedAt + 1]],
     ['over 200 to a document', range(START, START + 201)],
   ])('%s are denied', async (_, times) => {
     const {day} = await sheetIn('submitted');
     expect(
       await rules.commit([insert('locationPoints', aChunk(day, times))]),
+    ).toBe('denied');
+  });
+
+  test('arrive when the start was moved into their chunk', async () => {
+    const {day} = await sheetIn('open');
+    expect(
+      await rules.commit([
+        insert('locationPoints', aChunk(day, [START - 1, START])),
+      ]),
+    ).toBe('allowed');
+  });
+
+  test('are never rewritten', async () => {
+    const chunk = aChunk((await sheetIn('open')).day);
+    await commitWrites([insert('locationPoints', chunk)]);
+    expect(
+      await rules.commit(update('locationPoints', chunk, {points: []})),
     ).toBe('denied');
   });
 });

@@ -93,6 +93,10 @@ export async function readQuery<T extends Table>(
   return docs.map(doc => decodeRecord<Tables[T]>(doc.id, doc.data()));
 }
 
+export async function countQuery(query: Query): Promise<number> {
+  return (await toFirestoreQuery(query).count().get()).data().count;
+}
+
 /** A transaction or a batch. */
 interface Writer {
   set(ref: DocumentReference, fields: Fields): unknown;

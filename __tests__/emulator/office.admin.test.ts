@@ -7,9 +7,10 @@ import {
   readRecord,
 } from '../../functions/src/lib/admin';
 import {foundCompany} from '../../functions/src/office/provision';
-import {update} from '../../src/domain/changes/writes';
+import {insert, update} from '../../src/domain/changes/writes';
 import {callerFor} from '../support/emulatorClient';
 import {createTestCompany, PASSWORD} from '../support/emulatorCompany';
+import {aWorkday, SUBMITTED} from '../support/emulatorRecords';
 import {
   created,
   edited,
@@ -153,6 +154,16 @@ describe('users', () => {
     expect(
       await outcomeOf(planner('saveOrder', newOrder(company.driver1))),
     ).toBe('managersOnly');
+  });
+
+  test('a driver becomes a manager only once their day is submitted', async () => {
+    const day = aWorkday(company.driver1);
+    await commitWrites([insert('workdays', day)]);
+    expect(await change(company.driver1, {role: 'manager'})).toBe(
+      'dayStillOpen',
+    );
+    await commitWrites(update('workdays', day, SUBMITTED));
+    expect(await change(company.driver1, {role: 'manager'})).toBe('accepted');
   });
 
   test('the last admin cannot be removed in any way', async () => {

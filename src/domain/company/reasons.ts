@@ -18,6 +18,7 @@ export const reasons = [
   'nameTaken',
   'emailTaken',
   'lastAdmin',
+  'dayStillOpen',
   'passwordLost',
   'loginRefused',
 ] as const;

@@ -1,5 +1,6 @@
 import {object} from 'yup';
 import {insert, update} from '../../changes/writes';
+import {openDayOf} from '../../day/sheet';
 import {passwordSchema} from '../entry';
 import {recordId} from '../fields';
 import {Refusal} from '../reasons';
@@ -75,6 +76,14 @@ export const updateUser: CallRule<{id: string; fields: Partial<UserFields>}> = {
         ['isAdmin', '==', true],
       ],
     },
+    {
+      table: 'workdays',
+      where: [
+        ['companyId', '==', companyId],
+        ['driverId', '==', id],
+        ['status', '==', 'open'],
+      ],
+    },
   ],
   writes({id, fields}, context) {
     const user = ownRecord(context, 'users', id);
@@ -82,6 +91,12 @@ export const updateUser: CallRule<{id: string; fields: Partial<UserFields>}> = {
     const others = context.view.list('users').filter(other => other.id !== id);
     if (![changed, ...others].some(canAdminister))
       throw new Refusal('lastAdmin');
+    // Only a driver has the screens to close a day.
+    if (
+      fields.role === 'manager' &&
+      openDayOf(context.view.list('workdays'), id)
+    )
+      throw new Refusal('dayStillOpen');
     return update('users', user, changed);
   },
 };

@@ -10,7 +10,7 @@ export function NoDrivers(): ReactNode {
   const {isAdmin} = useUser();
   const navigation = useAppNavigation();
   const add = {
-    label: t('today.addDriver'),
+    label: t('today.setup.users.action'),
     onPress: () => navigation.navigate('AdminEdit', {table: 'users'}),
   };
   return (

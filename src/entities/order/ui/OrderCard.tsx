@@ -14,6 +14,8 @@ interface Props {
   order: Order;
   /** Its place in the day, from 1. Deleting leaves gaps in `sequence`. */
   position: number;
+  /** For a planner, who wants many in view. A driver reads it at a glance. */
+  compact?: boolean;
   onPress?: () => void;
   action?: ReactNode;
 }
@@ -21,6 +23,7 @@ interface Props {
 export function OrderCard({
   order,
   position,
+  compact,
   onPress,
   action,
 }: Props): ReactNode {
@@ -31,7 +34,10 @@ export function OrderCard({
   const Body = onPress ? Tappable : View;
   return (
     <Card className="gap-0 p-0">
-      <Body testID="order-row" className="flex-row gap-3 p-4" onPress={onPress}>
+      <Body
+        testID="order-row"
+        className={cn('flex-row', compact ? 'gap-2 p-2.5' : 'gap-3 p-4')}
+        onPress={onPress}>
         <View
           className={cn(
             'min-h-8 min-w-8 items-center justify-center self-start rounded-full px-1.5',
@@ -41,14 +47,18 @@ export function OrderCard({
             {position}
           </Text>
         </View>
-        <View className="flex-1 gap-1 pt-1">
+        <View className={cn('flex-1 pt-1', !compact && 'gap-1')}>
           <Text
-            variant="title"
+            variant={compact ? 'strong' : 'title'}
             tone={tone}
             className={cn(order.status === 'cancelled' && 'line-through')}>
             {customer?.name ?? order.address}
           </Text>
-          {customer && <Text tone={tone}>{order.address}</Text>}
+          {customer && (
+            <Text variant={compact ? 'caption' : 'body'} tone={tone}>
+              {order.address}
+            </Text>
+          )}
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="label" tone="muted" className="shrink">
               {t(`orders.types.${order.type}`)} · {order.reference}

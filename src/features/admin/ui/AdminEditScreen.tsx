@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useRouteParams} from '@/shared/navigation/routes';
-import {useAdminTable} from '../model/useAdminTable';
+import {useTitle} from '../model/useTitle';
 import {CustomerForm, TrailerForm, VehicleForm} from './fleetForms';
 import {UserForm} from './UserForm';
 
@@ -12,6 +13,9 @@ const forms = {
 };
 
 export function AdminEditScreen(): ReactNode {
-  const Form = forms[useAdminTable()];
-  return <Form id={useRouteParams<'AdminEdit'>().id} />;
+  const {t} = useTranslation();
+  const {table, id} = useRouteParams<'AdminEdit'>();
+  useTitle(t(`admin.${table}.${id ? 'single' : 'add'}`));
+  const Form = forms[table];
+  return <Form id={id} />;
 }

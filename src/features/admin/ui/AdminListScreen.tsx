@@ -1,10 +1,11 @@
+import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import {FlashList} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {matchesSearch} from '@/shared/lib/matchesSearch';
-import {useAppNavigation} from '@/shared/navigation/routes';
+import {useAppNavigation, useRouteParams} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {Divider} from '@/shared/ui/Divider';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -13,17 +14,21 @@ import {Page} from '@/shared/ui/Page';
 import {Pill} from '@/shared/ui/Pill';
 import {SearchField} from '@/shared/ui/SearchField';
 import {useAdminList} from '../model/useAdminList';
-import {useAdminTable} from '../model/useAdminTable';
+import {useTitle} from '../model/useTitle';
 import {tableIcons} from './tableIcons';
 
 export function AdminListScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const table = useAdminTable();
+  const {table} = useRouteParams<'AdminList'>();
+  useTitle(t(`admin.${table}.title`));
   const entries = useAdminList(table);
   const [search, setSearch] = useState('');
   const edit = (id?: string): void =>
     navigation.navigate('AdminEdit', {table, id});
+  const matches = entries.filter(({title, detail = ''}) =>
+    matchesSearch(`${title} ${detail}`, search),
+  );
   const outOfUse = t(table === 'users' ? 'admin.deactivated' : 'admin.retired');
 
   return (
@@ -44,27 +49,33 @@ export function AdminListScreen(): ReactNode {
         />
       ) : (
         <FlashList
-          data={entries.filter(({title, detail = ''}) =>
-            matchesSearch(`${title} ${detail}`, search),
-          )}
+          data={matches}
+          contentContainerStyle={{padding: 16}}
           keyExtractor={({id}) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<EmptyState message={t('common.noMatches')} />}
           ListHeaderComponent={
-            <View className="p-4">
+            <View className="pb-4">
               <SearchField value={search} onChangeText={setSearch} />
             </View>
           }
-          renderItem={({item}) => (
-            <ListRow
-              testID="admin-row"
-              title={item.title}
-              subtitle={item.detail}
-              trailing={!item.inUse && <Pill label={outOfUse} />}
-              onPress={() => edit(item.id)}
-            />
+          renderItem={({item, index}) => (
+            <View
+              className={cn(
+                'overflow-hidden',
+                index === 0 && 'rounded-t-xl',
+                index === matches.length - 1 && 'rounded-b-xl',
+              )}>
+              <ListRow
+                testID="admin-row"
+                title={item.title}
+                subtitle={item.detail}
+                trailing={!item.inUse && <Pill label={outOfUse} />}
+                onPress={() => edit(item.id)}
+              />
+            </View>
           )}
         />
       )}

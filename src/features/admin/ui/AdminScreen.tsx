@@ -4,9 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useRecord} from '@/entities/ledger/model/useRecords';
 import {useActor} from '@/entities/session/model/sessionStore';
 import {useAppNavigation, type AdminTable} from '@/shared/navigation/routes';
+import {Card} from '@/shared/ui/Card';
 import {ListGroup} from '@/shared/ui/ListGroup';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Page} from '@/shared/ui/Page';
+import {Text} from '@/shared/ui/Text';
+import {ValueRow} from '@/shared/ui/ValueRow';
 import {useAdminList} from '../model/useAdminList';
 import {tableIcons} from './tableIcons';
 
@@ -46,6 +49,16 @@ export function AdminScreen(): ReactNode {
           onPress={() => navigation.navigate('Brand')}
         />
       </ListGroup>
+      <Card className="gap-1 p-4">
+        <ValueRow
+          testID="admin-code"
+          label={t('entry.companyCode')}
+          value={company?.code}
+        />
+        <Text variant="caption" tone="muted">
+          {t('admin.companyCodeHint')}
+        </Text>
+      </Card>
     </Page>
   );
 }

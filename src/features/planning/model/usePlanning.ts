@@ -1,63 +1,51 @@
-import {groupBy} from 'es-toolkit';
-import {useMemo, useState} from 'react';
-import {inSequence} from '@/domain/company/orderProgress';
-import {isActiveDriver, type Order, type User} from '@/domain/company/records';
+import {chunk} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
+import {isActiveDriver, type User} from '@/domain/company/records';
 import {localDateOf, MINUTE} from '@/domain/day/dates';
 import type {LocalDate} from '@/domain/records/base';
 import {useUsersByName} from '@/entities/fleet/model/useUsersByName';
-import {useLiveQuery} from '@/entities/ledger/model/useLiveQuery';
-import type {WatchStatus} from '@/entities/ledger/model/watch';
+import {useRecords} from '@/entities/ledger/model/useRecords';
+import {watch} from '@/entities/ledger/model/watch';
 import {useActor} from '@/entities/session/model/sessionStore';
 import {ordersOn} from '@/shared/firebase/queries/office';
-import {matchesSearch} from '@/shared/lib/matchesSearch';
 import {useNow} from '@/shared/lib/useNow';
 
-export interface Column {
-  driver: User;
-  date: LocalDate;
-  orders: Order[];
+/** Firestore's limit on an `in` filter. */
+const DRIVERS_PER_QUERY = 30;
+
+/** The active drivers, and whoever stopped driving but still has orders on the date. */
+function useDriversToPlan(date: LocalDate): User[] {
+  const {companyId} = useActor();
+  const users = useUsersByName();
+  const orders = useRecords('orders');
+
+  useEffect(() => {
+    const others = users
+      .filter(user => !isActiveDriver(user))
+      .map(({id}) => id);
+    const stops = chunk(others, DRIVERS_PER_QUERY).map(ids =>
+      watch(ordersOn(companyId, date, ids)),
+    );
+    return () => stops.forEach(stop => stop());
+  }, [users, companyId, date]);
+
+  return useMemo(() => {
+    const planned = new Set(
+      orders.filter(order => order.date === date).map(order => order.driverId),
+    );
+    return users.filter(user => isActiveDriver(user) || planned.has(user.id));
+  }, [users, orders, date]);
 }
 
 interface Planning {
   date: LocalDate;
   setDate: (date: LocalDate) => void;
-  search: string;
-  setSearch: (search: string) => void;
-  driverCount: number;
-  columns: Column[];
-  status: WatchStatus;
+  drivers: User[];
 }
 
 export function usePlanning(): Planning {
-  const {companyId} = useActor();
   const today = localDateOf(useNow(MINUTE));
   const [chosen, setDate] = useState<LocalDate>();
-  const [search, setSearch] = useState('');
   const date = chosen ?? today;
-  const users = useUsersByName();
-  const {records, status} = useLiveQuery(ordersOn(companyId, date));
-
-  const all = useMemo(() => {
-    const ordersOf = groupBy(inSequence(records), order => order.driverId);
-    return (
-      users
-        .map(driver => ({driver, date, orders: ordersOf[driver.id] ?? []}))
-        // The orders of someone who has left still need a planner.
-        .filter(
-          ({driver, orders}) => isActiveDriver(driver) || orders.length > 0,
-        )
-    );
-  }, [users, records, date]);
-
-  return {
-    date,
-    setDate,
-    search,
-    setSearch,
-    driverCount: all.length,
-    columns: all.filter(({driver}) =>
-      matchesSearch(driver.displayName, search),
-    ),
-    status,
-  };
+  return {date, setDate, drivers: useDriversToPlan(date)};
 }

@@ -1,34 +1,37 @@
-import {isEqual} from 'es-toolkit';
+import {FlashList} from '@shopify/flash-list';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import {memo, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
-import {isActiveDriver} from '@/domain/company/records';
+import {View} from 'react-native';
+import {isActiveDriver, type User} from '@/domain/company/records';
+import type {LocalDate} from '@/domain/records/base';
 import {OrderCard} from '@/entities/order/ui/OrderCard';
+import {formatDay} from '@/shared/i18n/format';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
+import {Pill} from '@/shared/ui/Pill';
 import {Text} from '@/shared/ui/Text';
-import type {Column} from '../model/usePlanning';
+import {useColumn} from '../model/useColumn';
+import {ReorderSheet} from './ReorderSheet';
 
 interface Props {
-  column: Column;
+  driver: User;
+  date: LocalDate;
   width: number;
-  loading: boolean;
-  onReorder: (column: Column) => void;
 }
 
 export const DriverColumn = memo(function DriverColumn({
-  column,
+  driver,
+  date,
   width,
-  loading,
-  onReorder,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {driver, date, orders} = column;
+  const {orders, summary} = useColumn(driver.id, date);
+  const [reordering, setReordering] = useState(false);
   const name = driver.displayName;
   const edit = (orderId?: string): void =>
     navigation.navigate('EditOrder', {date, driverId: driver.id, orderId});
@@ -43,9 +46,7 @@ export const DriverColumn = memo(function DriverColumn({
               {name}
             </Text>
             <Text variant="caption" tone="muted">
-              {loading
-                ? t('common.loading')
-                : t('planning.count', {count: orders.length})}
+              {formatDay(date)} · {summary}
             </Text>
           </View>
           {orders.length > 1 && (
@@ -54,23 +55,28 @@ export const DriverColumn = memo(function DriverColumn({
               icon={ArrowUpDown}
               tone="brand"
               label={t('planning.reorder', {name})}
-              onPress={() => onReorder(column)}
+              onPress={() => setReordering(true)}
             />
           )}
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-2 px-2 pb-2">
-            {orders.map((order, index) => (
+        <FlashList
+          key={date}
+          data={orders}
+          keyExtractor={({id}) => id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{disabled: true}}
+          renderItem={({item, index}) => (
+            <View className="px-2 pb-2">
               <OrderCard
-                key={order.id}
-                order={order}
+                compact
+                order={item}
                 position={index + 1}
-                onPress={() => edit(order.id)}
+                onPress={() => edit(item.id)}
               />
-            ))}
-          </View>
-        </ScrollView>
-        {isActiveDriver(driver) && (
+            </View>
+          )}
+        />
+        {isActiveDriver(driver) ? (
           <Button
             testID="add-order"
             className="m-2"
@@ -79,8 +85,20 @@ export const DriverColumn = memo(function DriverColumn({
             aria-label={t('planning.addFor', {name})}
             onPress={edit}
           />
+        ) : (
+          <View className="p-3">
+            <Pill tone="warning" label={t('today.notDriving')} />
+          </View>
         )}
       </View>
+      {reordering && (
+        <ReorderSheet
+          driver={driver}
+          date={date}
+          planned={orders}
+          onClose={() => setReordering(false)}
+        />
+      )}
     </View>
   );
-}, isEqual);
+});

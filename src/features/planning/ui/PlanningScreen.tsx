@@ -4,33 +4,38 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {addDays} from '@/domain/day/dates';
+import {DriverSearch} from '@/entities/fleet/ui/DriverSearch';
 import {NoDrivers} from '@/entities/fleet/ui/NoDrivers';
 import {StaleBanner} from '@/entities/fleet/ui/StaleBanner';
+import {matchesSearch} from '@/shared/lib/matchesSearch';
 import {useIsTablet} from '@/shared/lib/useIsTablet';
 import {DateField} from '@/shared/ui/DateField';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Page} from '@/shared/ui/Page';
-import {SearchField} from '@/shared/ui/SearchField';
-import {usePlanning, type Column} from '../model/usePlanning';
+import {usePlanning} from '../model/usePlanning';
 import {DriverColumn} from './DriverColumn';
-import {ReorderSheet} from './ReorderSheet';
 
-const COLUMN_WIDTH = 330;
+const COLUMN_WIDTH = {phone: 380, tablet: 300};
 /** On a phone, this much room is left for the edge of the next column. */
 const PEEK = 32;
 const MOST_WITHOUT_SEARCH = 3;
 
 export function PlanningScreen(): ReactNode {
   const {t} = useTranslation();
-  const {date, setDate, search, setSearch, driverCount, columns, status} =
-    usePlanning();
-  const [reordering, setReordering] = useState<Column | null>(null);
+  const {date, setDate, drivers} = usePlanning();
+  const [search, setSearch] = useState('');
   const isTablet = useIsTablet();
   const screen = useWindowDimensions();
-  const width = Math.min(COLUMN_WIDTH * screen.fontScale, screen.width - PEEK);
-  if (driverCount === 0) return <NoDrivers />;
+  const width = Math.min(
+    COLUMN_WIDTH[isTablet ? 'tablet' : 'phone'] * screen.fontScale,
+    screen.width - PEEK,
+  );
+  if (drivers.length === 0) return <NoDrivers />;
 
+  const matches = drivers.filter(({displayName}) =>
+    matchesSearch(displayName, search),
+  );
   return (
     <Page wide scroll={false}>
       <View className="gap-2 p-3">
@@ -58,26 +63,21 @@ export function PlanningScreen(): ReactNode {
               onPress={() => setDate(addDays(date, 1))}
             />
           </View>
-          {(driverCount > MOST_WITHOUT_SEARCH || search !== '') && (
+          {(drivers.length > MOST_WITHOUT_SEARCH || search !== '') && (
             <View className="max-w-[420px] grow basis-[200px]">
-              <SearchField
-                testID="driver-search"
-                label={t('today.findDriver')}
-                value={search}
-                onChangeText={setSearch}
-              />
+              <DriverSearch search={search} onSearch={setSearch} />
             </View>
           )}
         </View>
-        <StaleBanner status={status} />
+        <StaleBanner />
       </View>
-      {columns.length === 0 ? (
+      {matches.length === 0 ? (
         <EmptyState message={t('common.noMatches')} />
       ) : (
         <FlatList
           horizontal
-          data={columns}
-          keyExtractor={({driver}) => driver.id}
+          data={matches}
+          keyExtractor={({id}) => id}
           getItemLayout={(_, index) => ({
             index,
             length: width,
@@ -90,17 +90,9 @@ export function PlanningScreen(): ReactNode {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{paddingLeft: 12}}
           renderItem={({item}) => (
-            <DriverColumn
-              column={item}
-              width={width}
-              loading={status === 'loading'}
-              onReorder={setReordering}
-            />
+            <DriverColumn driver={item} date={date} width={width} />
           )}
         />
-      )}
-      {reordering && (
-        <ReorderSheet column={reordering} onClose={() => setReordering(null)} />
       )}
     </Page>
   );

@@ -4,24 +4,32 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {Order, User} from '@/domain/company/records';
+import type {LocalDate} from '@/domain/records/base';
 import {queueCall} from '@/entities/fleet/model/queueCall';
 import {FormSheet} from '@/entities/fleet/ui/FormSheet';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Text} from '@/shared/ui/Text';
-import type {Column} from '../model/usePlanning';
 
 interface Props {
-  /** As it was when the sheet opened. */
-  column: Column;
+  driver: User;
+  date: LocalDate;
+  /** Read once: a colleague's change never moves a row under the finger. */
+  planned: Order[];
   onClose: () => void;
 }
 
 /** All moves are saved as one call, so that the driver is notified once. */
-export function ReorderSheet({column, onClose}: Props): ReactNode {
+export function ReorderSheet({
+  driver,
+  date,
+  planned,
+  onClose,
+}: Props): ReactNode {
   const {t} = useTranslation();
-  const [orders, setOrders] = useState(column.orders);
-  const {driver, date} = column;
-  const isDirty = !isEqual(orders, column.orders);
+  const [opened] = useState(planned);
+  const [orders, setOrders] = useState(planned);
+  const isDirty = !isEqual(orders, opened);
 
   function move(from: number, to: number): void {
     const moved = [...orders];

@@ -7,12 +7,14 @@ import type {DriverToday} from '@/domain/company/today';
 import type {LocalDate} from '@/domain/records/base';
 import {MessageDriverButton} from '@/entities/fleet/ui/MessageDriverButton';
 import {MissingItems} from '@/entities/fleet/ui/MissingItems';
+import {SheetStatePill} from '@/entities/sheet/ui/SheetStatePill';
 import {LiveStatusPill} from '@/entities/workday/ui/LiveStatusPill';
 import {formatTimeOn} from '@/shared/i18n/format';
 import {useIsTablet} from '@/shared/lib/useIsTablet';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Card} from '@/shared/ui/Card';
+import {Pill} from '@/shared/ui/Pill';
 import {Tappable} from '@/shared/ui/Tappable';
 import {Text} from '@/shared/ui/Text';
 
@@ -57,7 +59,7 @@ export const TodayRow = memo(function TodayRow({
             ))}
           </View>
           <View className={cn('gap-1.5', wide && 'flex-1')}>
-            <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <LiveStatusPill live={workday?.live ?? null} />
               {workday && (
                 <Text variant="caption" tone="muted">
@@ -65,6 +67,12 @@ export const TodayRow = memo(function TodayRow({
                     time: formatTimeOn(workday.live.since, date),
                   })}
                 </Text>
+              )}
+              {workday && workday.status !== 'open' && (
+                <SheetStatePill state={workday.status} />
+              )}
+              {!driver.active && (
+                <Pill tone="warning" label={t('today.notDriving')} />
               )}
             </View>
             {workday && <MissingItems missing={workday.live.missing} />}

@@ -3,15 +3,17 @@ import {upperFirst} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {DriverSearch} from '@/entities/fleet/ui/DriverSearch';
 import {NoDrivers} from '@/entities/fleet/ui/NoDrivers';
 import {StaleBanner} from '@/entities/fleet/ui/StaleBanner';
 import {formatLongDate} from '@/shared/i18n/format';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {LoadingState} from '@/shared/ui/LoadingState';
 import {Page} from '@/shared/ui/Page';
-import {SearchField} from '@/shared/ui/SearchField';
 import {Text} from '@/shared/ui/Text';
+import {useSetupProgress} from '../model/useSetupProgress';
 import {useToday} from '../model/useToday';
+import {SetupGuide} from './SetupGuide';
 import {TodayCounts} from './TodayCounts';
 import {TodayRow} from './TodayRow';
 
@@ -21,8 +23,11 @@ export function TodayScreen(): ReactNode {
   const {t} = useTranslation();
   const {date, everyone, matches, search, setSearch, loading, status} =
     useToday();
+  const setup = useSetupProgress();
+  const guide = setup && <SetupGuide done={setup} />;
   if (loading) return <LoadingState />;
-  if (everyone.length === 0) return <NoDrivers />;
+  if (everyone.length === 0)
+    return guide ? <Page>{guide}</Page> : <NoDrivers />;
 
   return (
     <Page wide scroll={false}>
@@ -41,14 +46,10 @@ export function TodayScreen(): ReactNode {
               {upperFirst(formatLongDate(date))}
             </Text>
             <StaleBanner status={status} />
+            {guide}
             <TodayCounts everyone={everyone} />
             {(everyone.length > MOST_WITHOUT_SEARCH || search !== '') && (
-              <SearchField
-                testID="driver-search"
-                label={t('today.findDriver')}
-                value={search}
-                onChangeText={setSearch}
-              />
+              <DriverSearch search={search} onSearch={setSearch} />
             )}
           </View>
         }

@@ -27,12 +27,17 @@ export function workdaysClosedSince(
   };
 }
 
-export function ordersOn(companyId: string, date: LocalDate): Query<'orders'> {
+export function ordersOn(
+  companyId: string,
+  date: LocalDate,
+  driverIds: readonly string[],
+): Query<'orders'> {
   return {
     table: 'orders',
     where: [
       ['companyId', '==', companyId],
       ['date', '==', date],
+      ['driverId', 'in', driverIds],
     ],
   };
 }

@@ -3,6 +3,7 @@ import {defineTexts} from '../defineTexts';
 export const admin = defineTexts({
   vehicles: {
     title: {en: 'Vehicles', nl: 'Voertuigen', fr: 'Véhicules'},
+    single: {en: 'Vehicle', nl: 'Voertuig', fr: 'Véhicule'},
     add: {
       en: 'Add vehicle',
       nl: 'Voertuig toevoegen',
@@ -16,6 +17,7 @@ export const admin = defineTexts({
   },
   trailers: {
     title: {en: 'Trailers', nl: 'Opleggers', fr: 'Remorques'},
+    single: {en: 'Trailer', nl: 'Oplegger', fr: 'Remorque'},
     add: {
       en: 'Add trailer',
       nl: 'Oplegger toevoegen',
@@ -29,6 +31,7 @@ export const admin = defineTexts({
   },
   customers: {
     title: {en: 'Customers', nl: 'Klanten', fr: 'Clients'},
+    single: {en: 'Customer', nl: 'Klant', fr: 'Client'},
     add: {en: 'Add customer', nl: 'Klant toevoegen', fr: 'Ajouter un client'},
     empty: {
       en: 'No customers yet. Add them to name orders and stops.',
@@ -38,6 +41,7 @@ export const admin = defineTexts({
   },
   users: {
     title: {en: 'Users', nl: 'Gebruikers', fr: 'Utilisateurs'},
+    single: {en: 'User', nl: 'Gebruiker', fr: 'Utilisateur'},
     add: {
       en: 'Add user',
       nl: 'Gebruiker toevoegen',
@@ -53,6 +57,11 @@ export const admin = defineTexts({
     en: 'In use: {{total}}',
     nl: 'In gebruik: {{total}}',
     fr: 'En activité : {{total}}',
+  },
+  companyCodeHint: {
+    en: 'Everyone enters it once, before signing in.',
+    nl: 'Iedereen vult deze één keer in, voor het aanmelden.',
+    fr: 'Chacun le saisit une fois, avant de se connecter.',
   },
   plate: {
     en: 'Number plate',
@@ -246,6 +255,11 @@ export const admin = defineTexts({
       en: 'The company needs an active admin. Make someone else admin first.',
       nl: 'Het bedrijf heeft een actieve beheerder nodig. Maak eerst iemand anders beheerder.',
       fr: 'L’entreprise a besoin d’un administrateur actif. Désignez-en d’abord un autre.',
+    },
+    dayStillOpen: {
+      en: 'This driver’s day is still open. Change the role once it is submitted.',
+      nl: 'De dag van deze chauffeur staat nog open. Wijzig de rol zodra die is ingediend.',
+      fr: 'La journée de ce chauffeur est encore en cours. Changez son rôle une fois la feuille soumise.',
     },
     passwordLost: {
       en: 'The app closed before the password was sent. Discard this and enter it again.',

@@ -13,6 +13,11 @@ export const planning = defineTexts({
     nl: '{{count}} opdrachten',
     fr: '{{count}} missions',
   },
+  notLoaded: {
+    en: 'Orders not loaded',
+    nl: 'Opdrachten niet geladen',
+    fr: 'Missions non chargées',
+  },
   add: {en: 'Add order', nl: 'Opdracht toevoegen', fr: 'Ajouter une mission'},
   addFor: {
     en: 'Add order for {{name}}',

@@ -52,10 +52,47 @@ export const today = defineTexts({
     nl: 'Er zijn nog geen chauffeurs. Een beheerder voegt ze toe bij Gebruikers.',
     fr: 'Il n’y a pas encore de chauffeurs. Un administrateur les ajoute dans Utilisateurs.',
   },
-  addDriver: {
-    en: 'Add a driver',
-    nl: 'Chauffeur toevoegen',
-    fr: 'Ajouter un chauffeur',
+  notDriving: {
+    en: 'No longer an active driver',
+    nl: 'Geen actieve chauffeur meer',
+    fr: 'N’est plus un chauffeur actif',
+  },
+  setup: {
+    title: {
+      en: 'Get ready for the first day',
+      nl: 'Klaar voor de eerste dag',
+      fr: 'Préparez la première journée',
+    },
+    intro: {
+      en: 'Two steps are enough. Trailers, customers and your colour are under {{menu}}.',
+      nl: 'Twee stappen volstaan. Opleggers, klanten en je huiskleur vind je bij {{menu}}.',
+      fr: 'Deux étapes suffisent. Les remorques, les clients et votre couleur sont dans {{menu}}.',
+    },
+    done: {en: 'Done', nl: 'Klaar', fr: 'Fait'},
+    vehicles: {
+      action: {
+        en: 'Add a vehicle',
+        nl: 'Voertuig toevoegen',
+        fr: 'Ajouter un véhicule',
+      },
+      why: {
+        en: 'Drivers pick one to start their day.',
+        nl: 'Chauffeurs kiezen er een om hun dag te starten.',
+        fr: 'Les chauffeurs en choisissent un pour commencer leur journée.',
+      },
+    },
+    users: {
+      action: {
+        en: 'Add a driver',
+        nl: 'Chauffeur toevoegen',
+        fr: 'Ajouter un chauffeur',
+      },
+      why: {
+        en: 'They sign in with company code {{code}}.',
+        nl: 'Die meldt zich aan met bedrijfscode {{code}}.',
+        fr: 'Il se connecte avec le code d’entreprise {{code}}.',
+      },
+    },
   },
   stale: {
     en: 'No connection. This may be out of date or incomplete.',

@@ -46,7 +46,8 @@ async function aimAtDemo(): Promise<void> {
 }
 
 runScript(async () => {
-  const {values} = parseArgs({
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
     options: {
       help: {type: 'boolean'},
       emulators: {type: 'boolean', default: false},
@@ -60,13 +61,17 @@ runScript(async () => {
     },
   });
   if (values.help) return console.log(USAGE);
+  if (positionals.length > 0)
+    throw new Error(
+      `"${positionals[0]}" belongs to no option. Put quotes around a name with spaces.\n${USAGE}`,
+    );
   if (values.emulators === Boolean(values.project)) throw new Error(USAGE);
   if (values.emulators) await aimAtDemo();
   else
     process.env.FIREBASE_CONFIG = JSON.stringify({projectId: values.project});
 
   const chosenPassword = process.env.DDR_ADMIN_PASSWORD;
-  const password = chosenPassword ?? randomBytes(12).toString('base64url');
+  const password = chosenPassword || randomBytes(12).toString('base64url');
   const {company, admin} = await foundCompany(
     {
       code: values.code,

@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {partition} from 'es-toolkit';
@@ -11,6 +12,9 @@ import {
   toolPath,
   untilInterrupted,
 } from './lib/script';
+
+/** The emulators need a core too, and one set of them serves every worker. */
+const WORKERS = availableParallelism() >= 4 ? 2 : 1;
 
 async function keepEmulatorsRunning(): Promise<void> {
   const interrupted = untilInterrupted();
@@ -29,11 +33,16 @@ async function runTests(files: string[], title?: string): Promise<void> {
   );
   const runs = new Map<string, string[]>();
   if (everything || jestFiles.length > 0)
-    runs.set('jest', [...jestFiles, ...(title ? ['-t', title] : [])]);
+    runs.set('jest', [
+      `--maxWorkers=${WORKERS}`,
+      ...jestFiles,
+      ...(title ? ['-t', title] : []),
+    ]);
   if (everything || browserFiles.length > 0) {
     await ensureChromium();
     runs.set('playwright', [
       'test',
+      `--workers=${WORKERS}`,
       ...browserFiles,
       ...(title ? ['-g', title, '--pass-with-no-tests'] : []),
     ]);
@@ -45,8 +54,10 @@ async function runTests(files: string[], title?: string): Promise<void> {
     everything || !files.every(standsAlone) ? await startEmulators() : null;
   const failed: string[] = [];
   try {
-    for (const [tool, args] of runs)
+    for (const [tool, args] of runs) {
+      await emulators?.warmUp();
       if (!(await succeeds(toolPath(tool), args, {signal}))) failed.push(tool);
+    }
   } finally {
     await emulators?.stop();
   }

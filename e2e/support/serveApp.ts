@@ -1,10 +1,20 @@
+import {cp, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import {emulatorAddress} from '../../scripts/lib/emulatorAccess';
 import {stackPorts} from '../../scripts/lib/ports';
 import {buildWebApp, serveWebApp, webFolderFor} from '../../scripts/lib/webApp';
 
+/** Serves a copy outside the repository, so that the build has nothing else to lean on. */
 export default async function serveApp() {
   const port = stackPorts().web;
-  const folder = webFolderFor(port);
-  if (!process.env.DDR_SKIP_BUILD) await buildWebApp(folder);
-  return (await serveWebApp(folder, port, emulatorAddress())).close;
+  const built = webFolderFor(port);
+  if (!process.env.DDR_SKIP_BUILD) await buildWebApp(built);
+  const copy = await mkdtemp(path.join(tmpdir(), 'ddr-web-'));
+  await cp(built, copy, {recursive: true});
+  const server = await serveWebApp(copy, port, emulatorAddress());
+  return async () => {
+    await server.close();
+    await rm(copy, {recursive: true});
+  };
 }

@@ -20,7 +20,7 @@ export function ordersFor(
 ): Order[] {
   return NOTES.flatMap((notes, index) => {
     const name = sites[(round + index) % sites.length]?.[0];
-    const place = places.find(({label}) => label === name);
+    const place = places.find(({label, address}) => label === name && address);
     if (!place?.address) return [];
     return {
       id: randomUUID(),

@@ -1,14 +1,22 @@
 import dayjs from 'dayjs';
-import {sortBy} from 'es-toolkit';
-import {commitWrites, readQuery} from '../../functions/src/lib/admin';
+import {commitWrites, db, readQuery} from '../../functions/src/lib/admin';
 import {
   createAccount,
   createCompany,
 } from '../../functions/src/office/provision';
 import {companyByCode} from '../../functions/src/office/queries';
-import {insert, mergeWrites} from '../../src/domain/changes/writes';
-import type {Company, User} from '../../src/domain/company/records';
-import {floorToMinute, localDateOf, MINUTE} from '../../src/domain/day/dates';
+import {insert} from '../../src/domain/changes/writes';
+import {
+  isActiveDriver,
+  type Company,
+  type User,
+} from '../../src/domain/company/records';
+import {
+  floorToMinute,
+  HOUR,
+  localDateOf,
+  MINUTE,
+} from '../../src/domain/day/dates';
 import type {Instant} from '../../src/domain/records/base';
 import {demoProject} from '../../src/shared/config/demoProject';
 import {DEFAULT_BRAND_COLOR} from '../../src/shared/theme/palette';
@@ -57,7 +65,8 @@ function shiftsUntil(now: Instant, staff: Staff): Shift[] {
   });
   const past = (number: number, daysAgo: number): Shift => ({
     ...today(number, 0),
-    startedAt: +dayjs(now)
+    // Just after midnight, the running shifts are yesterday's.
+    startedAt: +dayjs(now - 3 * HOUR)
       .subtract(daysAgo, 'day')
       .hour(6)
       .minute(number * 7),
@@ -112,34 +121,46 @@ async function seedCompany(now: Instant): Promise<Company> {
   const directory = directoryWrites(staff('driver3'), now);
   await commitWrites([
     ...directory,
-    // Of two shifts on one date, the later one holds the lock.
-    ...mergeWrites(
-      sortBy(shiftsUntil(now, staff), ['startedAt']).flatMap(shift =>
-        shiftWrites(shift, directory),
-      ),
-    ),
+    ...shiftsUntil(now, staff).flatMap(shift => shiftWrites(shift, directory)),
   ]);
   await seedChats(now, staff);
   return company;
 }
 
-/** Makes the demo company unless it was saved, and gives the offered drivers orders for today. */
+/** Each date is planned once, so that what a planner changed or deleted stays so. */
+async function planTodayAndTomorrow(
+  companyId: string,
+  now: Instant,
+): Promise<void> {
+  const where = [['companyId', '==', companyId]] as const;
+  const [users, places] = await Promise.all([
+    readQuery({table: 'users', where}),
+    readQuery({table: 'places', where}),
+  ]);
+  for (const days of [0, 1]) {
+    const date = localDateOf(+dayjs(now).add(days, 'day'));
+    const mark = db().doc(`demoDates/${companyId}_${date}`);
+    if ((await mark.get()).exists) continue;
+    const planned = await readQuery({
+      table: 'orders',
+      where: [...where, ['date', '==', date]],
+    });
+    const orders = accounts.flatMap(({email}, round) => {
+      const user = users.find(each => each.email === email);
+      return user &&
+        isActiveDriver(user) &&
+        !planned.some(({driverId}) => driverId === user.id)
+        ? ordersFor(user, date, places, round)
+        : [];
+    });
+    await commitWrites(orders.map(order => insert('orders', order)));
+    await mark.set({});
+  }
+}
+
+/** Makes the demo company unless it was saved, and gives the offered drivers orders. */
 export async function seedDemo(now: Instant): Promise<void> {
   const [saved] = await readQuery(companyByCode(companyCode));
   const {id} = saved ?? (await seedCompany(floorToMinute(now)));
-  const date = localDateOf(now);
-  const where = [['companyId', '==', id]] as const;
-  const [users, places, planned] = await Promise.all([
-    readQuery({table: 'users', where}),
-    readQuery({table: 'places', where}),
-    readQuery({table: 'orders', where: [...where, ['date', '==', date]]}),
-  ]);
-  const orders = accounts.flatMap(({email}, round) => {
-    const user = users.find(each => each.email === email);
-    return user?.role === 'driver' &&
-      !planned.some(({driverId}) => driverId === user.id)
-      ? ordersFor(user, date, places, round)
-      : [];
-  });
-  await commitWrites(orders.map(order => insert('orders', order)));
+  await planTodayAndTomorrow(id, now);
 }

@@ -5,7 +5,9 @@ import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
+import {stripVTControlCharacters} from 'node:util';
 import {omit} from 'es-toolkit';
+import {REGION} from '../../functions/src/lib/admin';
 import {
   aimAdminAtEmulators,
   noMetadataServer,
@@ -22,6 +24,8 @@ export interface Emulators {
   followSource(): Promise<void>;
   /** Rejects when the emulators end. */
   ended: Promise<never>;
+  /** Waits behind the queued triggers, and starts the function that the app calls first. */
+  warmUp(): Promise<void>;
   /** Saves all accounts and documents, for a later `importFrom`. */
   save(folder: string): Promise<void>;
   stop(): Promise<void>;
@@ -43,7 +47,7 @@ function findFirebase(): string {
       {
         encoding: 'utf8',
       },
-    ).stdout.trim();
+    ).stdout?.trim();
   if (!found)
     throw new Error(
       `The Firebase CLI is missing. Install it with: npm install --global ${FIREBASE_TOOLS}`,
@@ -63,14 +67,24 @@ function tether(groupId: number | undefined): () => void {
   return () => shell.stdin.end();
 }
 
-async function exportData(ports: Ports, folder: string): Promise<void> {
-  const answer = await fetch(`http://${HOST}:${ports.hub}/_admin/export`, {
+function post(port: number, route: string, body: object): Promise<Response> {
+  return fetch(`http://${HOST}:${port}/${route}`, {
     method: 'POST',
     headers: {'content-type': 'application/json'},
-    body: JSON.stringify({path: folder}),
+    body: JSON.stringify(body),
   });
+}
+
+async function exportData(ports: Ports, folder: string): Promise<void> {
+  const answer = await post(ports.hub, '_admin/export', {path: folder});
   if (!answer.ok)
     throw new Error(`Saving to ${folder} failed: ${await answer.text()}`);
+}
+
+async function warmUp(ports: Ports): Promise<void> {
+  await post(ports.functions, `${PROJECT_ID}/${REGION}/lookUpCompany`, {
+    data: {code: 'NONE'},
+  });
 }
 
 /** Starts Auth, Firestore and Functions on loopback, and aims firebase-admin at them. */
@@ -125,12 +139,14 @@ export async function startEmulators({
     await exited;
     await rm(folder, {recursive: true, force: true});
   };
+  let cause = 'The emulators stopped.';
   const ended = exited.then(() => {
-    throw new Error(`The emulators stopped. See ${logFile}`);
+    throw new Error(`${cause} See ${logFile}`);
   });
   const ready = new Promise<void>((resolve, reject) => {
     let loaded = true;
     createInterface({input: cli.stdout}).on('line', line => {
+      cause = /^Error: (.+)/.exec(stripVTControlCharacters(line))?.[1] ?? cause;
       if (line.includes('Failed to load function definition')) loaded = false;
       if (!line.includes('All emulators ready')) return;
       if (loaded) resolve();
@@ -146,6 +162,7 @@ export async function startEmulators({
   return {
     followSource: () => followSource(folder),
     ended,
+    warmUp: () => warmUp(ports),
     save: target => exportData(ports, target),
     stop,
   };

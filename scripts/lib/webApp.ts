@@ -1,3 +1,4 @@
+import {difference} from 'es-toolkit';
 import type {EmulatorAddresses} from '../../src/shared/config/settings';
 import {assertFree, HOST} from './ports';
 import {inRepo, succeeds, toolPath} from './script';
@@ -35,6 +36,7 @@ export async function serveWebApp(
 ): Promise<WebServer> {
   await assertFree([port]);
   const {preview} = await import('vite');
+  const ownHandlers = process.listeners('SIGTERM');
   const server = await preview({
     configFile: false,
     logLevel: 'error',
@@ -54,6 +56,9 @@ export async function serveWebApp(
       },
     ],
   });
+  // Vite's handler would end the process before the demo has saved its data.
+  for (const handler of difference(process.listeners('SIGTERM'), ownHandlers))
+    process.off('SIGTERM', handler);
   const {port: taken} = server.httpServer.address() as {port: number};
   return {url: `http://${HOST}:${taken}`, close: () => server.close()};
 }

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import type {PendingChange} from '../changes/change';
 import {MINUTE} from '../day/dates';
 import type {Instant} from '../records/base';
-import type {RecordView} from '../records/tables';
 import {partnerIdOf} from './conversationId';
 import {compareMessages} from './order';
 import type {Conversation, Message} from './records';

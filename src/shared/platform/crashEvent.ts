@@ -20,7 +20,10 @@ function withoutText(
     stacktrace: stacktrace?.frames && {
       // A stack begins with the message, so a line of it can be parsed as a frame.
       frames: stacktrace.frames
-        .filter(({filename = ''}) => /\.(\w*bundle|[jt]sx?)$/.test(filename))
+        .filter(
+          ({filename = '', colno}) =>
+            colno !== undefined && /\.(\w*bundle|[jt]sx?)$/.test(filename),
+        )
         .map(frame =>
           pick(frame, ['filename', 'function', 'lineno', 'colno', 'in_app']),
         ),

@@ -56,6 +56,7 @@ export function ActionTile({
   } as const;
   return (
     <Tappable
+      deliberate
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
       className={cn(

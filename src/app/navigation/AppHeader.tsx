@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SyncBadge} from '@/entities/ledger/ui/SyncBadge';
+import type {ScreenName} from '@/shared/navigation/routes';
 import {Text} from '@/shared/ui/Text';
-import type {ScreenName} from '../screens/screenSet';
 
 interface Props {
   options: Pick<NativeStackNavigationOptions, 'title' | 'headerTitle'> & {
@@ -53,7 +53,7 @@ export function AppHeader({options, leading, trailing}: Props): ReactNode {
           <>
             <SyncBadge />
             {headerRight?.({canGoBack: !!leading})}
-            {trailing}
+            {trailing || <View className="w-1" />}
           </>
         )}
       </View>

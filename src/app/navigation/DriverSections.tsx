@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {useUser} from '@/entities/session/model/sessionStore';
 import type {MainRoutes} from '@/shared/navigation/routes';
-import {screenNamed} from '../screens/allScreens';
+import {allScreens} from '../screens/allScreens';
 import {accessOf} from './access';
 import {AppHeader} from './AppHeader';
 import {PreferencesButton} from './headerButtons';
@@ -21,7 +21,7 @@ export function DriverSections(): ReactNode {
         ),
       }}>
       {sections.map(name => (
-        <Tabs.Screen key={name} name={name} component={screenNamed(name)} />
+        <Tabs.Screen key={name} name={name} component={allScreens[name]} />
       ))}
     </Tabs.Navigator>
   );

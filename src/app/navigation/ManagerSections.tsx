@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useUser} from '@/entities/session/model/sessionStore';
 import {useIsTablet} from '@/shared/lib/useIsTablet';
 import type {MainRoutes} from '@/shared/navigation/routes';
-import {screenNamed} from '../screens/allScreens';
+import {allScreens} from '../screens/allScreens';
 import {accessOf, type Section} from './access';
 import {AppHeader} from './AppHeader';
 import {MenuButton} from './headerButtons';
@@ -43,7 +43,7 @@ export function ManagerSections(): ReactNode {
         ),
       }}>
       {sections.map(name => (
-        <Drawer.Screen key={name} name={name} component={screenNamed(name)} />
+        <Drawer.Screen key={name} name={name} component={allScreens[name]} />
       ))}
     </Drawer.Navigator>
   );

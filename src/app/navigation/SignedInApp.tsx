@@ -9,7 +9,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useUser} from '@/entities/session/model/sessionStore';
 import {navigationRef, type StackRoutes} from '@/shared/navigation/routes';
 import {useColors, useScheme} from '@/shared/theme/useColors';
-import {screenNamed} from '../screens/allScreens';
+import {allScreens} from '../screens/allScreens';
 import {accessOf, type Section} from './access';
 import {AppHeader} from './AppHeader';
 import {DriverFrame} from './DriverFrame';
@@ -69,7 +69,7 @@ export function SignedInApp(): ReactNode {
         })}>
         <Stack.Screen name="Main" component={Sections} />
         {stacked.map(name => (
-          <Stack.Screen key={name} name={name} component={screenNamed(name)} />
+          <Stack.Screen key={name} name={name} component={allScreens[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

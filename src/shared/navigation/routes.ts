@@ -55,6 +55,8 @@ export type StackRoutes = {
   Brand: undefined;
 };
 
+export type ScreenName = Exclude<keyof MainRoutes | keyof StackRoutes, 'Main'>;
+
 export type AppNavigation = CompositeNavigationProp<
   NativeStackNavigationProp<StackRoutes>,
   NavigationProp<MainRoutes>

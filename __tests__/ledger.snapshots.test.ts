@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {accept} from '@/domain/changes/command';
+import {liveStatusMender} from '@/domain/changes/mendLiveStatus';
 import {applyWrite, insert, remove, update} from '@/domain/changes/writes';
 import {setCurrentLedger} from '@/entities/ledger/model/ledgerStore';
 import {setRecordSource, watch} from '@/entities/ledger/model/watch';
@@ -132,4 +133,18 @@ test('records stay while a listener is down, and when they move to another query
   expect(idsIn(ledger, 'workdays')).toEqual([day.id]);
   all.onRecords([]);
   expect(idsIn(ledger, 'workdays')).toEqual([]);
+});
+
+test('a status that another phone left wrong is mended, but only once', async () => {
+  const ledger = await openTestLedger(actor);
+  const mend = liveStatusMender();
+  receive(ledger, 'workdays', day);
+  expect(await ledger.perform(mend, START)).toMatchObject({change: null});
+
+  receive(ledger, 'stops', aStop(day));
+  await ledger.perform(mend, START);
+  expect(ledger.view.get('workdays', day.id).live.state).toBe('at_stop');
+
+  await ledger.settle(ledger.changes, {writes: [], stamp: null});
+  expect(await ledger.perform(mend, START)).toMatchObject({change: null});
 });

@@ -3,6 +3,9 @@ import {changeTitle, refusalText} from '@/entities/ledger/model/describeChange';
 import {navigationRef} from '@/shared/navigation/routes';
 import {showToast} from '@/shared/ui/toast';
 
+const isListShowing = (): boolean =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Unsent';
+
 /** Tells the user at once when the server refuses a change. */
 export function announceRefusals(ledger: Ledger): () => void {
   const refused = () =>
@@ -12,7 +15,7 @@ export function announceRefusals(ledger: Ledger): () => void {
   return ledger.subscribe(() => {
     const change = refused().find(({clientId}) => !known.has(clientId));
     known = ids();
-    if (!change) return;
+    if (!change || isListShowing()) return;
     showToast({
       tone: 'warning',
       title: changeTitle(change, ledger),

@@ -1,5 +1,5 @@
 import {debounce} from 'es-toolkit';
-import {mendLiveStatus} from '@/domain/changes/mendLiveStatus';
+import {liveStatusMender} from '@/domain/changes/mendLiveStatus';
 import type {Ledger} from '@/entities/ledger/model/Ledger';
 import {useLink, type Link} from '@/entities/ledger/model/ledgerStore';
 import {warnOfStorage} from '@/entities/ledger/model/perform';
@@ -75,6 +75,7 @@ export function startSync(ledger: Ledger, backend: Backend): Sync {
     if (status === 'live' && setLink('online') === 'offline') void drain.run();
   });
 
+  const mendLiveStatus = liveStatusMender();
   const mend = debounce(() => {
     if (!watches.every(status => status === 'live')) return;
     if (ledger.changes.length === 0)

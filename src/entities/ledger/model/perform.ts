@@ -10,23 +10,23 @@ export interface Failed {
   type: 'failed';
 }
 
+function tellNotSaved(cause: 'full' | 'tryAgain'): void {
+  showToast({
+    tone: 'danger',
+    title: t('sync.storage.notSaved'),
+    message: t(`sync.storage.${cause}`),
+  });
+}
+
 /** For writes that no tap is waiting for. */
 export const warnOfStorage: () => void = throttle(
-  () => showToast({tone: 'danger', message: t('sync.storage.full')}),
+  () => tellNotSaved('full'),
   60_000,
   {edges: ['leading']},
 );
 
 export function tellIfNotSaved(error: unknown): Failed {
-  showToast({
-    tone: 'danger',
-    title: t('sync.storage.notSaved'),
-    message: t(
-      error instanceof StorageFailure
-        ? 'sync.storage.full'
-        : 'sync.storage.tryAgain',
-    ),
-  });
+  tellNotSaved(error instanceof StorageFailure ? 'full' : 'tryAgain');
   if (!(error instanceof StorageFailure)) throw error;
   return {type: 'failed'};
 }

@@ -1,16 +1,18 @@
 import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {syncLooks} from '@/entities/ledger/ui/syncLooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Page} from '@/shared/ui/Page';
+import {hideToast} from '@/shared/ui/toast';
 import {useUnsent} from '../model/useUnsent';
 import {UnsentItem} from './UnsentItem';
 
 export function UnsentScreen(): ReactNode {
   const {t} = useTranslation();
   const unsent = useUnsent();
+  useEffect(hideToast, []);
   if (!unsent) return null;
   const {state, changes, retry} = unsent;
   const offersRetry =

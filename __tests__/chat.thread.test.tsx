@@ -13,7 +13,7 @@ let ledger;
 const writeToDisk = jest.fn();
 
 beforeEach(async () => {
-  writeToDisk.mockReset();
+  writeToDisk.mockImplementation(async write => write());
   AppState.currentState = 'active';
   ledger = await signInDriver(memoryStore(new Map(), writeToDisk));
   renderInApp(<ThreadScreen />, {params: {conversationId: GROUP}});

@@ -10,6 +10,11 @@ import {
 // The real SDK runs. Its native module, which would do the sending, is a fake.
 jest.mock('@sentry/react-native', () => {
   jest.useFakeTimers();
+  // Except on Hermes, the SDK replaces Promise.
+  globalThis.HermesInternal = {
+    hasPromise: () => true,
+    enablePromiseRejectionTracker() {},
+  };
   const answers = {
     initNativeSdk: jest.fn(async () => true),
     fetchNativeDeviceContexts: async () => ({

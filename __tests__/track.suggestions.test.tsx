@@ -79,13 +79,15 @@ test('vague fixes suggest nothing', async () => {
 });
 
 test("of two places in range, the next order's customer goes before the nearest", async () => {
-  receive(
-    app.ledger,
-    'places',
-    {...mill, customerId: 'miller'},
-    aPlace(DRIVER, {label: 'Brewery', ...roadAt(1210)}),
+  await settled(() =>
+    receive(
+      app.ledger,
+      'places',
+      {...mill, customerId: 'miller'},
+      aPlace(DRIVER, {label: 'Brewery', ...roadAt(1210)}),
+    ),
   );
-  await app.travel(road => road.stand(180));
+  await app.travel(road => road.stand(185));
   expect(screen.getByText('Arrived at Brewery at 10:00?')).toBeVisible();
   await settled(() =>
     receive(

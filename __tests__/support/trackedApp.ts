@@ -5,6 +5,7 @@ import {setCurrentLedger} from '@/entities/ledger/model/ledgerStore';
 import {perform} from '@/entities/ledger/model/perform';
 import {gpsTotals} from '@/entities/track/model/gps';
 import {useTrack} from '@/entities/track/model/trackStore';
+import {isSecondTap} from '@/entities/workday/model/oneTap';
 import {startTracking} from '@/processes/tracking/startTracking';
 import {Drive} from './drive';
 import {memoryStore, openTestLedger, receive} from './ledger';
@@ -34,6 +35,8 @@ const kill = () =>
     stopTracking();
     setCurrentLedger(null);
     useTrack.setState(useTrack.getInitialState());
+    // A new process remembers no earlier tap.
+    isSecondTap('none');
   });
 
 beforeEach(() =>

@@ -3,24 +3,20 @@ import {
   GrpcStatus,
   Timestamp,
   type DocumentSnapshot,
-  type Query,
 } from 'firebase-admin/firestore';
 import {markerIdOf, partiesOf} from '../../../src/domain/chat/conversationId';
 import type {Conversation} from '../../../src/domain/chat/records';
 import type {Instant} from '../../../src/domain/records/base';
-import {encodeRecord, toTimestamp} from '../../../src/domain/records/instants';
-import {docOf, readQuery, readRecord, recordOf} from '../lib/admin';
+import {encodeRecord} from '../../../src/domain/records/instants';
+import {countQuery, docOf, readQuery, readRecord, recordOf} from '../lib/admin';
 import {memberIdsOf} from './members';
-import {lastMessage} from './queries';
+import {lastMessage, messagesBetween, sentBetween} from './queries';
 
 const LOST_RACE = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
 ];
-
-const countOf = async (query: Query): Promise<number> =>
-  (await query.count().get()).data().count;
 
 async function unreadOf(
   conversationId: string,
@@ -33,13 +29,9 @@ async function unreadOf(
   );
   const since = marker?.readUpToAt ?? 0;
   if (since >= lastSentAt) return {count: 0, since};
-  const newer = docOf('conversations', conversationId)
-    .collection('messages')
-    .where('sentAt', '>', toTimestamp(since, Timestamp))
-    .where('sentAt', '<=', toTimestamp(lastSentAt, Timestamp));
   const [all, own] = await Promise.all([
-    countOf(newer),
-    countOf(newer.where('senderId', '==', userId)),
+    countQuery(messagesBetween(conversationId, since, lastSentAt)),
+    countQuery(sentBetween(conversationId, since, lastSentAt, userId)),
   ]);
   return {count: all - own, since};
 }

@@ -1,4 +1,5 @@
 import {NEWEST_FIRST} from '../../../src/domain/chat/order';
+import type {Instant} from '../../../src/domain/records/base';
 import type {Query} from '../../../src/domain/records/query';
 
 export function lastMessage(
@@ -12,6 +13,31 @@ export function lastMessage(
     orderBy: NEWEST_FIRST,
     limit: 1,
   };
+}
+
+export function messagesBetween(
+  conversationId: string,
+  after: Instant,
+  upTo: Instant,
+): Query<'messages'> {
+  return {
+    table: 'messages',
+    parentId: conversationId,
+    where: [
+      ['sentAt', '>', after],
+      ['sentAt', '<=', upTo],
+    ],
+  };
+}
+
+export function sentBetween(
+  conversationId: string,
+  after: Instant,
+  upTo: Instant,
+  senderId: string,
+): Query<'messages'> {
+  const {where = [], ...all} = messagesBetween(conversationId, after, upTo);
+  return {...all, where: [['senderId', '==', senderId], ...where]};
 }
 
 export function managersOf(companyId: string): Query<'users'> {

@@ -1,11 +1,12 @@
 import {
+  applyWrites,
   insert,
   mergeWrites,
   update,
   type Write,
 } from '../../src/domain/changes/writes';
 import {orderStatusFrom} from '../../src/domain/company/orderProgress';
-import type {Order, User} from '../../src/domain/company/records';
+import type {Order, User, Vehicle} from '../../src/domain/company/records';
 import {logActivity} from '../../src/domain/day/activityCommands';
 import {localDateOf} from '../../src/domain/day/dates';
 import {startDay, submitDay} from '../../src/domain/day/dayCommands';
@@ -100,10 +101,16 @@ export function shiftWrites(
   );
   const [first, second] = orders as [Order, Order];
   day.write(orders.map(order => insert('orders', order)));
+  const truck = day.view.list('vehicles')[round] as Vehicle;
+  // Only this shift sees the truck as it stood then.
+  applyWrites(
+    day.view,
+    update('vehicles', truck, {lastOdometer: startOdometer}),
+  );
   day.after(
     0,
     startDay({
-      vehicleId: day.view.list('vehicles')[round]?.id ?? '',
+      vehicleId: truck.id,
       trailerId: day.view.list('trailers')[round]?.id ?? null,
       startOdometer,
     }),

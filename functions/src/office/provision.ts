@@ -28,11 +28,13 @@ export async function createCompany({
     id,
     formatVersion: FORMAT_VERSION,
   };
-  await db().runTransaction(async transaction => {
-    const [holder] = await readQuery(companyByCode(company.code), transaction);
-    if (holder) throw new Refusal('alreadyExists', company.code);
-    stageWrites(transaction, [insert('companies', company)]);
+  // A throw in here is rolled back unawaited, so a script would exit with the lock held.
+  const holder = await db().runTransaction(async transaction => {
+    const [found] = await readQuery(companyByCode(company.code), transaction);
+    if (!found) stageWrites(transaction, [insert('companies', company)]);
+    return found;
   });
+  if (holder) throw new Refusal('alreadyExists', company.code);
   return company;
 }
 

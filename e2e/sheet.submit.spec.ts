@@ -14,10 +14,7 @@ import {
   submitDay,
 } from './support/sheet';
 
-test('acceptance check 8: an open stop blocks Submit', async ({
-  company,
-  openAs,
-}) => {
+test('acceptance 8: an open stop blocks Submit', async ({company, openAs}) => {
   const page = await openAs(company.driver1);
   await goTo(page, 'sheet');
   await expect(shown(page, 'no-sheet')).toBeVisible();

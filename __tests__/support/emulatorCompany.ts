@@ -13,6 +13,9 @@ aimAdminAtEmulators();
 
 export const PASSWORD = 'test-password';
 
+export const unusedCode = (): string =>
+  randomBytes(6).toString('hex').toUpperCase();
+
 export async function createTestUser(
   companyId: string,
   fields: Partial<User> = {},
@@ -41,7 +44,7 @@ export async function createTestUser(
 export async function createTestCompany(brand: Partial<CompanyBrand> = {}) {
   const company: Company = {
     id: randomUUID(),
-    code: randomBytes(6).toString('hex').toUpperCase(),
+    code: unusedCode(),
     name: 'Test Transport',
     brandColor: '#0b5cad',
     defaultLanguage: 'en',

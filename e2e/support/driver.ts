@@ -15,9 +15,9 @@ export async function chooseVehicle(page: Page, plate = '1-AAA-111') {
   await shown(page, 'vehicle-option').filter({hasText: plate}).click();
 }
 
-/** From Start day to Home, in the test company's first truck. */
-export async function startDay(page: Page, odometer = 120450) {
-  await chooseVehicle(page);
+/** From Start day to Home, by default in the test company's first truck. */
+export async function startDay(page: Page, odometer = 120450, plate?: string) {
+  await chooseVehicle(page, plate);
   await typeOdometer(page, odometer);
   await shown(page, 'start-day').click();
   await expect(shown(page, 'arrive-depart')).toBeVisible();

@@ -1,32 +1,27 @@
 import {countBy, uniq} from 'es-toolkit';
 import {auth, commitWrites, readQuery} from '../../functions/src/lib/admin';
-import {companyByCode} from '../../functions/src/office/queries';
 import {seedDemo} from '../../scripts/demo/seed';
-import {aimAdminAtEmulators} from '../../scripts/lib/emulatorAccess';
 import {remove} from '@/domain/changes/writes';
+import {unusedCode} from '../support/emulatorCompany';
 
-aimAdminAtEmulators();
-
-let company;
+let code, company;
 
 const all = table =>
   readQuery({table, where: [['companyId', '==', company.id]]});
 
 async function seedAt(time) {
   const now = new Date(time).getTime();
-  await seedDemo(now);
-  [company] = await readQuery(companyByCode('DEMO'));
+  company = await seedDemo(now, code);
   return now;
 }
 
 async function ofDriverOne(table) {
-  const {uid} = await auth().getUserByEmail('driver1@demo.example');
+  const {uid} = await auth().getUserByEmail(`driver1@${code}.example`);
   return (await all(table)).filter(({driverId}) => driverId === uid);
 }
 
-afterEach(async () => {
-  await auth().deleteUsers((await all('users')).map(({id}) => id));
-  await commitWrites([remove('companies', company)]);
+beforeEach(() => {
+  code = unusedCode();
 });
 
 test.each(['2026-03-02T00:00', '2026-03-29T03:10', '2026-03-02T23:59'])(

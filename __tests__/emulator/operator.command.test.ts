@@ -1,15 +1,14 @@
 import {spawnSync} from 'node:child_process';
-import {randomBytes} from 'node:crypto';
 import {auth, readQuery} from '../../functions/src/lib/admin';
 import {companyByCode} from '../../functions/src/office/queries';
 import {stackPorts} from '../../scripts/lib/ports';
 import {callerFor} from '../support/emulatorClient';
-import {createTestCompany} from '../support/emulatorCompany';
+import {createTestCompany, unusedCode} from '../support/emulatorCompany';
 
 let code, email;
 
 beforeEach(() => {
-  code = `C${randomBytes(5).toString('hex').toUpperCase()}`;
+  code = unusedCode();
   email = `${code.toLowerCase()}@test.example`;
 });
 

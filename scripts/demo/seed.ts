@@ -38,12 +38,16 @@ const colleagues = ['Three', 'Four', 'Five', 'Six', 'Seven'].map(
 /** Finds a user by the part of the email before the @. */
 type Staff = (login: string) => User;
 
-async function hireStaff(companyId: string): Promise<Staff> {
+/** Each company code has a mail domain of its own. */
+const emailAt = ({code}: Company, email: string): string =>
+  email.replace(/@\w+/, `@${code.toLowerCase()}`);
+
+async function hireStaff(company: Company): Promise<Staff> {
   const users = await Promise.all(
     [...accounts, ...colleagues].map(({name, email}) =>
       createAccount({
-        companyId,
-        email,
+        companyId: company.id,
+        email: emailAt(company, email),
         password,
         displayName: name,
         role: email.startsWith('driver') ? 'driver' : 'manager',
@@ -110,14 +114,14 @@ async function seedChats(now: Instant, staff: Staff): Promise<void> {
   ]);
 }
 
-async function seedCompany(now: Instant): Promise<Company> {
+async function seedCompany(now: Instant, code: string): Promise<Company> {
   const company = await createCompany({
-    code: companyCode,
+    code,
     name: 'Demo Transport',
     brandColor: DEFAULT_BRAND_COLOR,
     defaultLanguage: 'en',
   });
-  const staff = await hireStaff(company.id);
+  const staff = await hireStaff(company);
   const directory = directoryWrites(staff('driver3'), now);
   await commitWrites([
     ...directory,
@@ -129,24 +133,24 @@ async function seedCompany(now: Instant): Promise<Company> {
 
 /** Each date is planned once, so that what a planner changed or deleted stays so. */
 async function planTodayAndTomorrow(
-  companyId: string,
+  company: Company,
   now: Instant,
 ): Promise<void> {
-  const where = [['companyId', '==', companyId]] as const;
+  const where = [['companyId', '==', company.id]] as const;
   const [users, places] = await Promise.all([
     readQuery({table: 'users', where}),
     readQuery({table: 'places', where}),
   ]);
   for (const days of [0, 1]) {
     const date = localDateOf(+dayjs(now).add(days, 'day'));
-    const mark = db().doc(`demoDates/${companyId}_${date}`);
+    const mark = db().doc(`demoDates/${company.id}_${date}`);
     if ((await mark.get()).exists) continue;
     const planned = await readQuery({
       table: 'orders',
       where: [...where, ['date', '==', date]],
     });
     const orders = accounts.flatMap(({email}, round) => {
-      const user = users.find(each => each.email === email);
+      const user = users.find(each => each.email === emailAt(company, email));
       return user &&
         isActiveDriver(user) &&
         !planned.some(({driverId}) => driverId === user.id)
@@ -159,8 +163,12 @@ async function planTodayAndTomorrow(
 }
 
 /** Makes the demo company unless it was saved, and gives the offered drivers orders. */
-export async function seedDemo(now: Instant): Promise<void> {
-  const [saved] = await readQuery(companyByCode(companyCode));
-  const {id} = saved ?? (await seedCompany(floorToMinute(now)));
-  await planTodayAndTomorrow(id, now);
+export async function seedDemo(
+  now: Instant,
+  code = companyCode,
+): Promise<Company> {
+  const [saved] = await readQuery(companyByCode(code));
+  const company = saved ?? (await seedCompany(floorToMinute(now), code));
+  await planTodayAndTomorrow(company, now);
+  return company;
 }

@@ -31,6 +31,12 @@ describe.each(languages)('%s', language => {
   });
 });
 
+test('French punctuation never wraps to a line of its own', () => {
+  expect(keys.filter(key => / [?:!;»]/.test(wordings[`${key}.fr`]))).toEqual(
+    [],
+  );
+});
+
 test('every plural has both forms', () => {
   const stems = ending =>
     keys

@@ -47,7 +47,7 @@ function arrive(day: ShiftRecorder, order: Order, edit: StopEdit = {}): void {
     editStop(workday.id, openStopOf(day.sheet)?.id ?? '', {
       place: {orderId: order.id},
       odometer: workday.startOdometer + order.sequence * LEG_KM,
-      consignmentNo: order.reference.replace('T', 'CMR-'),
+      consignmentNo: order.reference.replace(/\D/g, ''),
       pallets: order.type === 'pickup' ? 27 : 6 + order.sequence,
       ...edit,
     }),

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SyncBadge} from '@/entities/ledger/ui/SyncBadge';
 import type {ScreenName} from '@/shared/navigation/routes';
-import {Text} from '@/shared/ui/Text';
+import {headerHeading, Text} from '@/shared/ui/Text';
 
 interface Props {
   options: Pick<NativeStackNavigationOptions, 'title' | 'headerTitle'> & {
@@ -38,13 +38,7 @@ export function AppHeader({options, leading, trailing}: Props): ReactNode {
           {typeof headerTitle === 'function' ? (
             headerTitle({children: title})
           ) : (
-            <Text
-              variant="title"
-              on="brand"
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              className="text-[18px] leading-[22px]">
+            <Text {...headerHeading} numberOfLines={2}>
               {headerTitle}
             </Text>
           )}

@@ -27,8 +27,6 @@ interface Props extends Action, Omit<TappableProps, 'onPress' | 'children'> {
   icon?: LucideIcon;
   /** A second, smaller line. */
   detail?: string;
-  /** Makes the button a switch. */
-  checked?: boolean;
   busy?: boolean;
 }
 
@@ -40,7 +38,6 @@ export function Button({
   size = 'normal',
   icon,
   detail,
-  checked,
   busy,
   disabled,
   className,
@@ -51,8 +48,6 @@ export function Button({
   const large = size === 'large';
   return (
     <Tappable
-      role={checked === undefined ? 'button' : 'switch'}
-      aria-checked={checked}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

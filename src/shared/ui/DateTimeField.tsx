@@ -48,7 +48,7 @@ export function DateTimeField({
   return (
     <Field {...field}>
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-[7rem]">{input('time')}</View>
+        <View className="grow basis-[9rem]">{input('time')}</View>
         <View className="max-w-full grow basis-[10rem]">{input('date')}</View>
       </View>
     </Field>

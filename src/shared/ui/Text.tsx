@@ -19,6 +19,21 @@ const classesOf = tva({variants: {variant: variants}});
 // Times and readings line up, and a running timer does not wobble.
 const evenDigits: TextStyle['fontVariant'] = ['tabular-nums'];
 
+/** Small text in the header, which has no room to grow. */
+export const headerCaption = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.2,
+  className: 'shrink text-[14px] leading-[20px]',
+};
+
+export const headerHeading = {
+  role: 'heading',
+  variant: 'title',
+  on: 'brand',
+  maxFontSizeMultiplier: 1.3,
+  className: 'text-[18px] leading-[22px]',
+} as const;
+
 interface Props extends TextProps, Tint {
   variant?: keyof typeof variants;
 }

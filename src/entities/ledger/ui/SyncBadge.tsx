@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {Icon} from '@/shared/ui/Icon';
 import {Tappable} from '@/shared/ui/Tappable';
-import {Text} from '@/shared/ui/Text';
+import {headerCaption, Text} from '@/shared/ui/Text';
 import {useSyncState} from '../model/useSyncState';
 import {syncLooks} from './syncLooks';
 
@@ -25,18 +25,11 @@ export function SyncBadge(): ReactElement {
       onPress={() => navigation.navigate('Unsent')}>
       <View className="flex-row items-center gap-1.5 rounded-full bg-card px-2.5 py-1">
         <Icon as={icon} size={16} tone={tone} />
-        <Text
-          variant="label"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}>
+        <Text variant="label" tone={tone} {...headerCaption}>
           {label}
         </Text>
         {count > 0 && (
-          <Text
-            testID="pending-count"
-            variant="label"
-            maxFontSizeMultiplier={1.2}>
+          <Text testID="pending-count" variant="label" {...headerCaption}>
             {count}
           </Text>
         )}

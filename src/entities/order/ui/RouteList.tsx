@@ -12,7 +12,7 @@ import {NavigateButton} from './NavigateButton';
 import {OrderCard} from './OrderCard';
 
 interface Props {
-  /** Without a detail to open, as in the car, every open order gets a large Navigate. */
+  /** Without a detail to open, as in the car, only open orders show, each with a large Navigate. */
   onOpen?: (order: Order) => void;
 }
 
@@ -24,6 +24,7 @@ export function RouteList({onOpen}: Props): ReactNode {
     return <EmptyState icon={ClipboardList} message={t('orders.empty')} />;
 
   const next = route.find(order => order.status === 'planned');
+  const showsAll = onOpen || !route.some(isOpenOrder);
   const dates = Object.entries(groupBy(route, order => order.date));
   return dates.map(([date, orders]) => (
     <Fragment key={date}>
@@ -32,23 +33,26 @@ export function RouteList({onOpen}: Props): ReactNode {
           {formatDay(date)}
         </Text>
       )}
-      {orders.map((order, index) => (
-        <OrderCard
-          key={order.id}
-          order={order}
-          position={index + 1}
-          onPress={onOpen && (() => onOpen(order))}
-          action={
-            (onOpen ? order === next : isOpenOrder(order)) && (
-              <NavigateButton
-                order={order}
-                size={onOpen ? 'normal' : 'large'}
-                variant={order === next ? 'solid' : 'soft'}
-              />
-            )
-          }
-        />
-      ))}
+      {orders.map(
+        (order, index) =>
+          (showsAll || isOpenOrder(order)) && (
+            <OrderCard
+              key={order.id}
+              order={order}
+              position={index + 1}
+              onPress={onOpen && (() => onOpen(order))}
+              action={
+                (onOpen ? order === next : isOpenOrder(order)) && (
+                  <NavigateButton
+                    order={order}
+                    size={onOpen ? 'normal' : 'large'}
+                    variant={order === next ? 'solid' : 'soft'}
+                  />
+                )
+              }
+            />
+          ),
+      )}
     </Fragment>
   ));
 }

@@ -27,7 +27,7 @@ interface TotalProps {
 function Total({name, value, caveat}: TotalProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View accessible testID={`total-${name}`} className="min-w-[33.3%] pr-1">
+    <View accessible testID={`total-${name}`} className="min-w-[33.3%] pr-3">
       <Text variant="caption" tone="muted">
         {t(`sheet.totals.${name}`)}
       </Text>

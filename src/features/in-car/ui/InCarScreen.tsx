@@ -32,7 +32,7 @@ export function InCarScreen({sheet}: {sheet: Sheet}): ReactNode {
       testID={isOrders ? 'in-car-orders' : 'in-car-stop'}
       role="tab"
       aria-selected={isOrders === onOrders}
-      tone="neutral"
+      tone={isOrders === onOrders ? 'brand' : 'neutral'}
       variant={isOrders === onOrders ? 'solid' : 'soft'}
       className="shrink grow px-2"
       icon={isOrders ? Route : MapPin}

@@ -25,7 +25,7 @@ export function NewChatScreen(): ReactNode {
           testID="colleague-row"
           leading={<Avatar name={item.displayName} />}
           title={item.displayName}
-          subtitle={`${t(`chat.role.${item.role}`)} · ${t(isShared(item) ? 'chat.shared' : 'chat.private')}`}
+          subtitle={`${t(`admin.roles.${item.role}`)} · ${t(isShared(item) ? 'chat.shared' : 'chat.private')}`}
           trailing={<View />}
           onPress={() =>
             isShared(item) ? openShared(item) : openPrivate(item)

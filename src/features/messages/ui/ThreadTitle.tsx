@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import {partiesOf, partnerIdOf} from '@/domain/chat/conversationId';
 import {useLiveQuery} from '@/entities/ledger/model/useLiveQuery';
 import {useActor} from '@/entities/session/model/sessionStore';
-import {LiveStatusPill} from '@/entities/workday/ui/LiveStatusPill';
+import {liveStatusLook} from '@/entities/workday/ui/liveStatusLook';
 import {latestWorkday} from '@/shared/firebase/queries/chat';
-import {Text} from '@/shared/ui/Text';
+import {headerCaption, headerHeading, Text} from '@/shared/ui/Text';
 
 function DriverStatus({driverId}: {driverId: string}): ReactNode {
   const {companyId} = useActor();
@@ -18,7 +18,7 @@ function DriverStatus({driverId}: {driverId: string}): ReactNode {
   if (!day && status !== 'live') return null;
   const isCurrent =
     day && (day.closedAt === null || dayjs().isSame(day.closedAt, 'day'));
-  return <LiveStatusPill live={isCurrent ? day.live : null} />;
+  return liveStatusLook(isCurrent ? day.live : null).label;
 }
 
 export function ThreadTitle({
@@ -33,16 +33,16 @@ export function ThreadTitle({
   const isGroup = partiesOf(conversationId).kind === 'group';
   return (
     <View testID="thread-title" className="shrink py-1">
-      <Text role="heading" variant="title" on="brand" numberOfLines={1}>
+      <Text {...headerHeading} numberOfLines={1}>
         {name}
       </Text>
-      {isGroup && partnerId ? (
-        <DriverStatus driverId={partnerId} />
-      ) : (
-        <Text variant="caption" on="brand" numberOfLines={1}>
-          {t(isGroup ? 'chat.allManagers' : 'chat.private')}
-        </Text>
-      )}
+      <Text {...headerCaption} on="brand">
+        {isGroup && partnerId ? (
+          <DriverStatus driverId={partnerId} />
+        ) : (
+          t(isGroup ? 'chat.allManagers' : 'chat.private')
+        )}
+      </Text>
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function ReviewFilters({filter, onChange}: Props): ReactNode {
         }))}
       />
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-40">
+        <View className="max-w-full grow basis-[9rem]">
           <Picker
             testID="review-driver"
             label={t('review.driver')}
@@ -46,8 +46,8 @@ export function ReviewFilters({filter, onChange}: Props): ReactNode {
         </View>
         <View
           className={cn(
-            'grow flex-row items-end',
-            filter.date ? 'basis-52' : 'basis-40',
+            'max-w-full grow flex-row items-end',
+            filter.date ? 'basis-[13rem]' : 'basis-[10rem]',
           )}>
           <View className="flex-1">
             <DateField

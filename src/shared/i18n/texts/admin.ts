@@ -49,8 +49,8 @@ export const admin = defineTexts({
     },
     empty: {
       en: 'No users yet. Add your drivers and managers.',
-      nl: 'Nog geen gebruikers. Voeg je chauffeurs en managers toe.',
-      fr: 'Aucun utilisateur. Ajoutez vos chauffeurs et responsables.',
+      nl: 'Nog geen gebruikers. Voeg je chauffeurs en planners toe.',
+      fr: 'Aucun utilisateur. Ajoutez vos chauffeurs et exploitants.',
     },
   },
   inUse: {
@@ -99,7 +99,7 @@ export const admin = defineTexts({
   role: {en: 'Role', nl: 'Rol', fr: 'Rôle'},
   roles: {
     driver: {en: 'Driver', nl: 'Chauffeur', fr: 'Chauffeur'},
-    manager: {en: 'Manager', nl: 'Manager', fr: 'Responsable'},
+    manager: {en: 'Manager', nl: 'Planner', fr: 'Exploitant'},
     admin: {en: 'Admin', nl: 'Beheerder', fr: 'Administrateur'},
   },
   adminHint: {
@@ -183,8 +183,8 @@ export const admin = defineTexts({
     },
     managersOnly: {
       en: 'Only a manager can do this.',
-      nl: 'Alleen een manager kan dit doen.',
-      fr: 'Seul un responsable peut le faire.',
+      nl: 'Alleen een planner kan dit doen.',
+      fr: 'Seul un exploitant peut le faire.',
     },
     adminsOnly: {
       en: 'Only an admin can do this.',

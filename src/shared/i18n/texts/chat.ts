@@ -21,10 +21,6 @@ export const chat = defineTexts({
     fr: 'Conversation privée avec {{name}}',
   },
   shared: {en: 'Shared inbox', nl: 'Gedeelde inbox', fr: 'Boîte partagée'},
-  role: {
-    driver: {en: 'Driver', nl: 'Chauffeur', fr: 'Chauffeur'},
-    manager: {en: 'Manager', nl: 'Planner', fr: 'Exploitant'},
-  },
   newChat: {en: 'New chat', nl: 'Nieuw gesprek', fr: 'Nouvelle conversation'},
   searchName: {
     en: 'Search by name',

@@ -46,7 +46,7 @@ export const common = defineTexts({
     title: {
       en: 'Discard your changes?',
       nl: 'Wijzigingen weggooien?',
-      fr: 'Abandonner vos modifications ?',
+      fr: 'Abandonner vos modifications ?',
     },
     message: {
       en: 'What you entered here has not been saved.',

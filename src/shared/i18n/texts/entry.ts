@@ -33,7 +33,7 @@ export const entry = defineTexts({
   passwordHint: {
     en: 'Forgot it? The office can set a new one.',
     nl: 'Vergeten? Het kantoor stelt een nieuw in.',
-    fr: 'Oublié ? Le bureau peut en définir un nouveau.',
+    fr: 'Oublié ? Le bureau peut en définir un nouveau.',
   },
   changeCompany: {
     en: 'Use another company code',

@@ -5,7 +5,7 @@ export const location = defineTexts({
     title: {
       en: 'Location is off. Allow it during your workday?',
       nl: 'Locatie staat uit. Toestaan tijdens je werkdag?',
-      fr: 'Localisation désactivée. L’autoriser pendant la journée ?',
+      fr: 'Localisation désactivée. L’autoriser pendant la journée ?',
     },
     message: {
       en: 'The app then counts kilometres and suggests stops, also when it is not on screen. Your employer gets the route. Nothing is recorded once you submit.',
@@ -33,7 +33,7 @@ export const location = defineTexts({
     whileInUse: {
       en: 'Location is not set to “Always”',
       nl: 'Locatie staat niet op ‘Altijd’',
-      fr: 'La localisation n’est pas sur « Toujours »',
+      fr: 'La localisation n’est pas sur « Toujours »',
     },
   },
   manual: {
@@ -54,20 +54,20 @@ export const location = defineTexts({
   battery: {
     en: 'Battery saving can stop the kilometre count. Set this app to “Not optimised”.',
     nl: 'Batterijbesparing kan de kilometertelling stoppen. Zet deze app op ‘Niet geoptimaliseerd’.',
-    fr: 'L’économie de batterie peut arrêter le comptage des kilomètres. Réglez cette appli sur « Non optimisée ».',
+    fr: 'L’économie de batterie peut arrêter le comptage des kilomètres. Réglez cette appli sur « Non optimisée ».',
   },
   arrival: {
     question: {
       en: 'Arrived at {{place}} at {{time}}?',
       nl: 'Om {{time}} aangekomen bij {{place}}?',
-      fr: 'Arrivée à {{time}} : {{place}} ?',
+      fr: 'Arrivée à {{time}} : {{place}} ?',
     },
   },
   departure: {
     question: {
       en: 'Left {{place}} at {{time}}?',
       nl: 'Om {{time}} vertrokken bij {{place}}?',
-      fr: 'Départ à {{time}} : {{place}} ?',
+      fr: 'Départ à {{time}} : {{place}} ?',
     },
   },
   confirm: {en: 'Confirm', nl: 'Bevestigen', fr: 'Confirmer'},
@@ -101,12 +101,12 @@ export const location = defineTexts({
     driveTo: {
       en: 'Demo: drive to the next customer',
       nl: 'Demo: naar de volgende klant rijden',
-      fr: 'Démo : aller chez le client suivant',
+      fr: 'Démo : aller chez le client suivant',
     },
     driveOff: {
       en: 'Demo: drive off',
       nl: 'Demo: wegrijden',
-      fr: 'Démo : repartir',
+      fr: 'Démo : repartir',
     },
     progress: {
       en: 'Made-up drive, {{metres}} m from the customer…',

@@ -37,7 +37,7 @@ export const preferences = defineTexts({
     title: {
       en: 'Sign out while offline?',
       nl: 'Afmelden zonder verbinding?',
-      fr: 'Se déconnecter hors ligne ?',
+      fr: 'Se déconnecter hors ligne ?',
     },
     message: {
       en: 'You need a connection to sign in again. Until then you cannot record anything.',

@@ -10,8 +10,8 @@ export const review = defineTexts({
   driver: {en: 'Driver', nl: 'Chauffeur', fr: 'Chauffeur'},
   allDrivers: {
     en: 'All drivers',
-    nl: 'Alle chauffeurs',
-    fr: 'Tous les chauffeurs',
+    nl: 'Iedereen',
+    fr: 'Tous',
   },
   anyDate: {
     en: 'Show all dates',

@@ -5,7 +5,7 @@ export const sync = defineTexts({
   badgeLabel: {
     en: '{{state}}. Unsent: {{number}}',
     nl: '{{state}}. Niet verzonden: {{number}}',
-    fr: '{{state}}. Non envoyé : {{number}}',
+    fr: '{{state}}. Non envoyé : {{number}}',
   },
   state: {
     sent: {en: 'All sent', nl: 'Verzonden', fr: 'Envoyé'},
@@ -86,7 +86,7 @@ export const sync = defineTexts({
     title: {
       en: 'Discard this change?',
       nl: 'Deze wijziging weggooien?',
-      fr: 'Abandonner cette saisie ?',
+      fr: 'Abandonner cette saisie ?',
     },
     alone: {
       en: 'The office will never get it.',
@@ -113,7 +113,7 @@ export const sync = defineTexts({
     title: {
       en: 'Move your entries to the open day?',
       nl: 'Je invoer overzetten naar de open dag?',
-      fr: 'Transférer vos saisies vers la journée ouverte ?',
+      fr: 'Transférer vos saisies vers la journée ouverte ?',
     },
     message: {
       en: 'Your stops, breaks and activities join the day that started at {{time}}. The earlier start counts. Check that day sheet, then submit it.',
@@ -169,7 +169,7 @@ export const sync = defineTexts({
   actionOn: {
     en: '{{action}}: {{subject}}',
     nl: '{{action}}: {{subject}}',
-    fr: '{{action}} : {{subject}}',
+    fr: '{{action}} : {{subject}}',
   },
   kind: {
     startDay: {en: 'Day started', nl: 'Dag gestart', fr: 'Journée commencée'},

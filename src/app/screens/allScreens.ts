@@ -29,13 +29,14 @@ import {TodayScreen} from '@/features/today/ui/TodayScreen';
 import {UnsentScreen} from '@/features/unsent/ui/UnsentScreen';
 import type {ScreenName} from '@/shared/navigation/routes';
 import {duringOpenDay} from './duringOpenDay';
+import {whileSelected} from './whileSelected';
 import {withRouteSheet} from './withRouteSheet';
 
 export const allScreens: Record<ScreenName, ComponentType> = {
   Home: duringOpenDay(DriverHomeScreen, StartDayScreen),
   LogActivity: duringOpenDay(LogActivityScreen),
   InCar: duringOpenDay(InCarScreen),
-  Sheet: SheetScreen,
+  Sheet: whileSelected(SheetScreen),
   PastSheets: PastSheetsScreen,
   DriverSheet: withRouteSheet(OwnSheet),
   EditStop: withRouteSheet(EditStopScreen),
@@ -46,7 +47,7 @@ export const allScreens: Record<ScreenName, ComponentType> = {
   Thread: ThreadScreen,
   NewChat: NewChatScreen,
   Broadcast: BroadcastScreen,
-  Orders: RouteScreen,
+  Orders: whileSelected(RouteScreen),
   OrderDetail: OrderDetailScreen,
   Today: TodayScreen,
   Planning: PlanningScreen,

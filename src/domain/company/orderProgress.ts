@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {sortBy} from 'es-toolkit';
 import {localDateOf} from '../day/dates';
 import type {Stop} from '../day/records';
@@ -35,8 +36,9 @@ export function routeOf(
     localDateOf(now),
     ...days.filter(day => day.status === 'open').map(day => day.date),
   ]);
+  const firstMidnight = Math.min(...Array.from(dates, date => +dayjs(date)));
   const shifts = days.filter(
-    day => dates.has(day.date) || dates.has(localDateOf(day.closedAt ?? now)),
+    day => dates.has(day.date) || (day.closedAt ?? now) >= firstMidnight,
   );
   const stops = shifts.flatMap(day => view.list('stops', day.id));
   // A shift that was closed on another phone has no stops on this one.

@@ -18,7 +18,6 @@ interface Props {
   onOpen?: OpenRow;
 }
 
-/** The Sheet tab stays mounted, so a tap on Home must redraw only the rows that it changed. */
 export const RecordRow = memo(function RecordRow({
   row,
   onOpen,

@@ -1,7 +1,7 @@
 import {upperFirst} from 'es-toolkit';
 import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
 import Truck from 'lucide-react-native/icons/truck';
-import {Fragment, type ReactNode} from 'react';
+import {Fragment, useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {localDateOf} from '@/domain/day/dates';
 import type {Sheet} from '@/domain/day/records';
@@ -15,6 +15,9 @@ import {useTimeline} from '../model/useTimeline';
 import {RailLine} from './RailLine';
 import {RecordRow, type OpenRow} from './RecordRow';
 import {TimelineEntry} from './TimelineEntry';
+
+/** These rows are drawn at once, and the rest behind them. */
+const FIRST_SCREENFUL = 10;
 
 export interface TimelineProps {
   sheet: Sheet;
@@ -49,6 +52,7 @@ export function Timeline({
   const {workday} = sheet;
   const {startedAt, closedAt, endOdometer, amended} = workday;
   const rows = useTimeline(sheet, now);
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const names = useNames(workday);
   const remark = {
     loading: t('sheet.records.loading'),
@@ -73,7 +77,7 @@ export function Timeline({
         disputedKm={workday.disputedOdometer}
         onPress={onOpenDay}
       />
-      {rows.map((row, index) => (
+      {rows.slice(0, drawn).map((row, index) => (
         <Fragment key={row.id}>
           <DateChange
             from={rows[index - 1]?.start ?? startedAt}

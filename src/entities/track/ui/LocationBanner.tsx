@@ -1,13 +1,13 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {appConfig} from '@/shared/config/appConfig';
 import {DemoDriveButton} from './DemoDriveButton';
 import {PermissionBanner} from './PermissionBanner';
 
-export function LocationBanner(): ReactNode {
+export const LocationBanner = memo(function LocationBanner(): ReactNode {
   return (
     <>
       <PermissionBanner />
       {appConfig.demo && <DemoDriveButton />}
     </>
   );
-}
+});

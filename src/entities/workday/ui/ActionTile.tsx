@@ -27,6 +27,11 @@ export interface TileProps extends Action {
   className?: string;
 }
 
+export type TileLook = Pick<
+  TileProps,
+  'tone' | 'size' | 'className' | 'testID'
+>;
+
 const sizes = {
   main: {icon: 28, text: 'text-[18px] leading-[24px] font-bold', growth: 1.2},
   side: {icon: 22, text: 'text-[13px] leading-[16px]', growth: 1.2},

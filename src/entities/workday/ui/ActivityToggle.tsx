@@ -1,5 +1,5 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TimedKind} from '@/domain/day/kinds';
 import type {Activity} from '@/domain/day/records';
@@ -7,26 +7,33 @@ import type {Instant} from '@/domain/records/base';
 import {formatDuration} from '@/shared/i18n/format';
 import {useNow} from '@/shared/lib/useNow';
 import {toggleActivity} from '../model/dayActions';
-import {ActionTile, type TileProps} from './ActionTile';
+import {ActionTile, type TileLook} from './ActionTile';
 import {activityIcons} from './activityIcons';
+
+export const startOf = (
+  kind: TimedKind,
+  running: Activity | undefined,
+): Instant | undefined =>
+  running?.kind === kind ? running.startedAt : undefined;
 
 function Elapsed({since}: {since: Instant}): ReactNode {
   return formatDuration(useNow() - since);
 }
 
-interface Props extends Pick<
-  TileProps,
-  'tone' | 'size' | 'className' | 'testID'
-> {
+interface Props extends TileLook {
   kind: TimedKind;
-  /** Whatever activity runs now. */
-  running: Activity | undefined;
+  /** Set while it runs. */
+  since: Instant | undefined;
 }
 
 /** One button to start and to end. While it runs it shows a stop sign and the duration. */
-export function ActivityToggle({kind, running, ...tile}: Props): ReactNode {
+export const ActivityToggle = memo(function ActivityToggle({
+  kind,
+  since,
+  ...tile
+}: Props): ReactNode {
   const {t} = useTranslation();
-  const isRunning = running?.kind === kind;
+  const isRunning = since !== undefined;
   return (
     <ActionTile
       {...tile}
@@ -34,8 +41,8 @@ export function ActivityToggle({kind, running, ...tile}: Props): ReactNode {
       icon={isRunning ? CircleStop : activityIcons[kind]}
       solid={isRunning}
       checked={isRunning}
-      detail={isRunning && <Elapsed since={running.startedAt} />}
+      detail={isRunning && <Elapsed since={since} />}
       onPress={() => toggleActivity(kind, isRunning)}
     />
   );
-}
+});

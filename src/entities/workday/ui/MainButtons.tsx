@@ -6,7 +6,7 @@ import type {Sheet} from '@/domain/day/records';
 import {openStopOf, runningActivityOf} from '@/domain/day/sheet';
 import {arrive, depart} from '../model/dayActions';
 import {ActionTile} from './ActionTile';
-import {ActivityToggle} from './ActivityToggle';
+import {ActivityToggle, startOf} from './ActivityToggle';
 import {stateLooks} from './liveStatusLook';
 
 /** Break, Arrive or Depart, and Traffic. `className` gives the row its height. */
@@ -24,7 +24,7 @@ export function MainButtons({
     <ActivityToggle
       testID={`${kind}-toggle`}
       kind={kind}
-      running={running}
+      since={startOf(kind, running)}
       tone={stateLooks[kind].tone}
       size="main"
       className="flex-[4]"

@@ -2,11 +2,11 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isFormKind} from '@/domain/day/kinds';
 import type {Activity} from '@/domain/day/records';
-import {ActionTile} from '@/entities/workday/ui/ActionTile';
+import {ActionTile, type TileLook} from '@/entities/workday/ui/ActionTile';
 import {activityIcons} from '@/entities/workday/ui/activityIcons';
-import {ActivityToggle} from '@/entities/workday/ui/ActivityToggle';
+import {ActivityToggle, startOf} from '@/entities/workday/ui/ActivityToggle';
 import {TileGrid} from '@/entities/workday/ui/TileGrid';
-import {useAppNavigation} from '@/shared/navigation/routes';
+import {useAppNavigation, type StackRoutes} from '@/shared/navigation/routes';
 
 const KINDS = [
   'load',
@@ -19,6 +19,22 @@ const KINDS = [
   'tank_cleaning',
 ] as const;
 
+const FormTile = memo(function FormTile({
+  kind,
+  ...tile
+}: TileLook & StackRoutes['LogActivity']): ReactNode {
+  const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
+  return (
+    <ActionTile
+      {...tile}
+      icon={activityIcons[kind]}
+      label={t(`day.kind.${kind}`)}
+      onPress={() => navigate('LogActivity', {kind})}
+    />
+  );
+});
+
 interface Props {
   running: Activity | undefined;
   hasTankCleaning: boolean;
@@ -28,8 +44,6 @@ export const ActivityGrid = memo(function ActivityGrid({
   running,
   hasTankCleaning,
 }: Props): ReactNode {
-  const {t} = useTranslation();
-  const {navigate} = useAppNavigation();
   return (
     <TileGrid columns={3}>
       {KINDS.filter(kind => kind !== 'tank_cleaning' || hasTankCleaning).map(
@@ -41,19 +55,13 @@ export const ActivityGrid = memo(function ActivityGrid({
             className: 'min-h-16 grow',
           } as const;
           return isFormKind(kind) ? (
-            <ActionTile
-              key={kind}
-              {...tile}
-              icon={activityIcons[kind]}
-              label={t(`day.kind.${kind}`)}
-              onPress={() => navigate('LogActivity', {kind})}
-            />
+            <FormTile key={kind} {...tile} kind={kind} />
           ) : (
             <ActivityToggle
               key={kind}
               {...tile}
               kind={kind}
-              running={running}
+              since={startOf(kind, running)}
             />
           );
         },

@@ -12,7 +12,7 @@ import {
 import {useView} from '@/entities/ledger/model/useRecords';
 import {RouteList} from '@/entities/order/ui/RouteList';
 import {StopTiles} from '@/entities/stop/ui/StopTiles';
-import {ActivityToggle} from '@/entities/workday/ui/ActivityToggle';
+import {ActivityToggle, startOf} from '@/entities/workday/ui/ActivityToggle';
 import {DrivingLayout} from '@/entities/workday/ui/DrivingLayout';
 import {useKeepAwake} from '@/shared/platform/keepAwake';
 import {Button} from '@/shared/ui/Button';
@@ -61,7 +61,7 @@ export function InCarScreen({sheet}: {sheet: Sheet}): ReactNode {
         <ActivityToggle
           testID="activity-tank_cleaning"
           kind="tank_cleaning"
-          running={runningActivityOf(sheet)}
+          since={startOf('tank_cleaning', runningActivityOf(sheet))}
           tone="brand"
           size="main"
           className="min-h-[72px]"

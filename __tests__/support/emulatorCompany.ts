@@ -20,7 +20,7 @@ export async function createTestUser(
   companyId: string,
   fields: Partial<User> = {},
 ): Promise<User> {
-  const id = randomUUID();
+  const id = fields.id ?? randomUUID();
   const user: User = {
     id,
     companyId,

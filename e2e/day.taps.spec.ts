@@ -61,6 +61,20 @@ test('acceptance 5: Traffic ends the break, and the timer counts from its end', 
   await expect(sheetRow(page, 'Break')).toContainText('0:30');
 });
 
+test('the sheet is not drawn behind Home, and is back with its tab', async ({
+  company,
+  openAs,
+}) => {
+  await recordDay(company, {stops: [{}]});
+  const page = await openAs(company.driver1, clockAt(at('10:00')));
+  for (const tab of ['sheet', 'home', 'sheet']) {
+    await goTo(page, tab);
+    await expect(page.getByTestId('sheet-row')).toHaveCount(
+      tab === 'sheet' ? 1 : 0,
+    );
+  }
+});
+
 test('acceptance 6: a stop odometer below the start is rejected', async ({
   company,
   openAs,

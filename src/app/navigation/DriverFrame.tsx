@@ -7,6 +7,7 @@ import {
 import type {StackRoutes} from '@/shared/navigation/routes';
 import {TabBarHeight} from '@/shared/navigation/tabBarHeight';
 import type {Section} from './access';
+import {SelectedSection} from './sections';
 import {TabBar} from './TabBar';
 
 const fullScreen: string[] = [
@@ -34,7 +35,7 @@ export function DriverFrame({section, topScreen, children}: Props): ReactNode {
     [hasTabs, insets],
   );
   return (
-    <>
+    <SelectedSection value={section}>
       <SafeAreaInsetsContext value={insetsAbove}>
         <TabBarHeight value={hasTabs ? barHeight : 0}>{children}</TabBarHeight>
       </SafeAreaInsetsContext>
@@ -50,6 +51,6 @@ export function DriverFrame({section, topScreen, children}: Props): ReactNode {
           <TabBar active={section} />
         </View>
       )}
-    </>
+    </SelectedSection>
   );
 }

@@ -1,6 +1,9 @@
 import {StackActions} from '@react-navigation/native';
+import {createContext} from 'react';
 import {navigationRef} from '@/shared/navigation/routes';
 import type {Section} from './access';
+
+export const SelectedSection = createContext<Section>('Home');
 
 /** Closes whatever lies on top, which may first ask about unsaved input. */
 export function openSection(screen: Section): void {

@@ -1,13 +1,10 @@
-import {useNavigationState, useRoute} from '@react-navigation/native';
-import type {ComponentType} from 'react';
+import {useRoute} from '@react-navigation/native';
+import {useContext, type ComponentType} from 'react';
+import {SelectedSection} from '../navigation/sections';
 
 /** For a long tab that follows the day. Left mounted, it would slow down every tap on Home. */
 export function whileSelected(Screen: ComponentType): ComponentType {
   return function WhileSelected() {
-    const {key} = useRoute();
-    const isSelected = useNavigationState(
-      ({routes, index}) => routes[index]?.key === key,
-    );
-    return isSelected && <Screen />;
+    return useRoute().name === useContext(SelectedSection) && <Screen />;
   };
 }

@@ -5,8 +5,9 @@ import {createServer} from 'node:net';
 import {createInterface} from 'node:readline';
 import {expect, test, type BrowserContext} from '@playwright/test';
 import {assertFree, HOST, portsFrom, stackPorts} from '../scripts/lib/ports';
-import {shown, signIn, TABLET} from './support/app';
+import {shown, signIn, submitSignIn, TABLET} from './support/app';
 import {startDay, tap} from './support/driver';
+import {todayRow} from './support/office';
 
 const ports = portsFrom(stackPorts().web + 10);
 const urls = [ports.web, ports.secondWeb].map(port => `http://${HOST}:${port}`);
@@ -77,8 +78,16 @@ test('the demo runs in two tabs, and its data outlives a restart and a --fresh r
   expect(readdirSync(dataFolder())).toEqual(saved);
 
   await startDemo();
-  await tap(await openTab(context, 0), 'traffic-toggle');
-  await expect(await driverOneToday(context)).toContainText('In traffic');
+  // The Auth emulator ends every login when it loads saved accounts.
+  async function signInAgain(tab: 0 | 1, login: string) {
+    const page = await openTab(context, tab);
+    await submitSignIn(page, `${login}@demo.example`, 'demo-password');
+    return page;
+  }
+  await tap(await signInAgain(0, 'driver1'), 'traffic-toggle');
+  await expect(todayRow(await signInAgain(1, 'planner1'))).toContainText(
+    'In traffic',
+  );
   const newPhone = await browser.newContext();
   await expect(
     shown(await openTab(newPhone, 0, 'driver1'), 'traffic-toggle'),

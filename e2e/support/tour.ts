@@ -23,6 +23,10 @@ function guideFor({page, code, language, look}: Tour) {
     await press(...testIds);
     await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
     await page.waitForTimeout(ANIMATION_MS);
+    await shown(page, 'driver-column')
+      .getByText(/…$/)
+      .first()
+      .waitFor({state: 'hidden'});
     await look(name);
   };
   return {

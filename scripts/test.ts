@@ -1,7 +1,7 @@
 import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {partition} from 'es-toolkit';
+import {partition, uniq} from 'es-toolkit';
 import {ensureChromium} from './lib/chromium';
 import {startEmulators} from './lib/emulators';
 import {
@@ -15,6 +15,9 @@ import {
 
 /** The emulators need a core too, and one set of them serves every worker. */
 const WORKERS = availableParallelism() >= 4 ? 2 : 1;
+
+/** The Firestore emulator keeps serving closed pages, and slows down with each one. */
+const BROWSER_SHARDS = 4;
 
 async function keepEmulatorsRunning(): Promise<void> {
   const interrupted = untilInterrupted();
@@ -31,38 +34,45 @@ async function runTests(files: string[], title?: string): Promise<void> {
   const [browserFiles, jestFiles] = partition(files, file =>
     file.startsWith('e2e'),
   );
-  const runs = new Map<string, string[]>();
+  const runs: [tool: string, ...args: string[]][] = [];
   if (everything || jestFiles.length > 0)
-    runs.set('jest', [
+    runs.push([
+      'jest',
       `--maxWorkers=${WORKERS}`,
       ...jestFiles,
       ...(title ? ['-t', title] : []),
     ]);
   if (everything || browserFiles.length > 0) {
     await ensureChromium();
-    runs.set('playwright', [
-      'test',
-      `--workers=${WORKERS}`,
-      ...browserFiles,
-      ...(title ? ['-g', title, '--pass-with-no-tests'] : []),
-    ]);
+    const shards = everything ? BROWSER_SHARDS : 1;
+    for (let shard = 1; shard <= shards; shard++)
+      runs.push([
+        'playwright',
+        'test',
+        `--shard=${shard}/${shards}`,
+        `--output=test-results/${shard}`,
+        `--workers=${WORKERS}`,
+        ...browserFiles,
+        ...(title ? ['-g', title, '--pass-with-no-tests'] : []),
+      ]);
   }
 
   const standsAlone = (file: string): boolean =>
     /^__tests__\/[^/]+\.tsx?$/.test(file);
-  const emulators =
-    everything || !files.every(standsAlone) ? await startEmulators() : null;
   const failed: string[] = [];
-  try {
-    for (const [tool, args] of runs) {
+  for (const [tool, ...args] of runs) {
+    signal.throwIfAborted();
+    const emulators =
+      everything || !files.every(standsAlone) ? await startEmulators() : null;
+    try {
       await emulators?.warmUp();
       if (!(await succeeds(toolPath(tool), args, {signal}))) failed.push(tool);
+    } finally {
+      await emulators?.stop();
     }
-  } finally {
-    await emulators?.stop();
   }
   if (failed.length > 0)
-    throw new Error(`Tests failed in ${failed.join(' and ')}.`);
+    throw new Error(`Tests failed in ${uniq(failed).join(' and ')}.`);
 }
 
 runScript(async () => {

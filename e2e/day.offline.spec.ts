@@ -22,21 +22,29 @@ test("a whole day recorded offline reaches the manager equal to the driver's she
   openAs,
 }) => {
   const driver = await openAs(company.driver1, clockAt(at('06:00')));
+  let pending = 0;
+  const expectQueued = (changes = 1) =>
+    expectBadge(driver, 'Offline', (pending += changes));
   const tapAt = async (time: string, testId: string) => {
     await driver.clock.setFixedTime(at(time));
-    const pending = await shown(driver, 'pending-count').textContent();
     await tap(driver, testId);
-    await expectBadge(driver, 'Offline', Number(pending) + 1);
+    await expectQueued();
+  };
+  const saveLog = async () => {
+    await shown(driver, 'log-save').click();
+    await expectQueued();
   };
   await chooseVehicle(driver);
   await driver.context().setOffline(true);
 
   await startDay(driver, 120450);
+  await expectQueued();
   await tapAt('06:30', 'traffic-toggle');
   await driver.clock.setFixedTime(at('07:00'));
   await arriveAt(driver, 'Tank Chemicals');
   await enterNumber(driver, 'stop-tile-odometer', 120500);
   await enterNumber(driver, 'stop-tile-pallets', 0);
+  await expectQueued(4);
   await tapAt('07:05', 'activity-wait');
   await tapAt('07:30', 'activity-unload');
   await tapAt('08:00', 'activity-tank_cleaning');
@@ -48,7 +56,7 @@ test("a whole day recorded offline reaches the manager equal to the driver's she
   await shown(driver, 'activity-refuel').click();
   await shown(driver, 'litres').fill('412,5');
   await enterNumber(driver, 'odometer', 120580);
-  await shown(driver, 'log-save').click();
+  await saveLog();
   await tapAt('11:10', 'activity-wash');
   await tapAt('11:30', 'activity-wash');
 
@@ -56,14 +64,14 @@ test("a whole day recorded offline reaches the manager equal to the driver's she
   await shown(driver, 'activity-trailer_swap').click();
   await shown(driver, 'trailer-picker').click();
   await shown(driver, 'trailer-option').filter({hasText: 'Q-BBB-222'}).click();
-  await shown(driver, 'log-save').click();
+  await saveLog();
   await expect(shown(driver, 'rig')).toContainText('Q-BBB-222');
   await driver.clock.setFixedTime(at('13:00'));
   await shown(driver, 'activity-truck_swap').click();
   await enterNumber(driver, 'odometer', 120630);
   await chooseVehicle(driver, '1-BBB-222');
   await enterNumber(driver, 'new-odometer', 120400);
-  await shown(driver, 'log-save').click();
+  await saveLog();
   await expect(shown(driver, 'rig')).toHaveText('1-BBB-222 + Q-BBB-222');
   await driver.clock.setFixedTime(at('16:00'));
   await submitDay(driver, 120540);

@@ -9,9 +9,8 @@ import {seedDemo} from './demo/seed';
 import {chromiumOptions, ensureChromium} from './lib/chromium';
 import {emulatorAddress} from './lib/emulatorAccess';
 import {startEmulators} from './lib/emulators';
-import {stackPorts} from './lib/ports';
 import {inRepo, runScript} from './lib/script';
-import {buildWebApp, serveWebApp, webFolderFor} from './lib/webApp';
+import {builtWebApp, serveWebApp} from './lib/webApp';
 
 interface Series {
   viewport: {width: number; height: number};
@@ -83,9 +82,8 @@ async function photograph(
 runScript(async () => {
   const {all} = parseArgs({options: {all: {type: 'boolean'}}}).values;
   const folder = inRepo(all ? '.cache' : 'docs', 'screenshots');
-  const webFolder = webFolderFor(stackPorts().web);
   await ensureChromium();
-  await buildWebApp(webFolder);
+  const webFolder = await builtWebApp();
   const emulators = await startEmulators();
   const browser = await chromium.launch(chromiumOptions());
   try {

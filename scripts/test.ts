@@ -12,6 +12,7 @@ import {
   toolPath,
   untilInterrupted,
 } from './lib/script';
+import {builtWebApp} from './lib/webApp';
 
 /** The emulators need a core too, and one set of them serves every worker. */
 const WORKERS = availableParallelism() >= 4 ? 2 : 1;
@@ -44,6 +45,7 @@ async function runTests(files: string[], title?: string): Promise<void> {
     ]);
   if (everything || browserFiles.length > 0) {
     await ensureChromium();
+    await builtWebApp();
     const shards = everything ? BROWSER_SHARDS : 1;
     for (let shard = 1; shard <= shards; shard++)
       runs.push([
@@ -66,7 +68,8 @@ async function runTests(files: string[], title?: string): Promise<void> {
       everything || !files.every(standsAlone) ? await startEmulators() : null;
     try {
       await emulators?.warmUp();
-      if (!(await succeeds(toolPath(tool), args, {signal}))) failed.push(tool);
+      const options = {signal, env: {DDR_SKIP_BUILD: '1'}};
+      if (!(await succeeds(toolPath(tool), args, options))) failed.push(tool);
     } finally {
       await emulators?.stop();
     }

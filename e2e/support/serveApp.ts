@@ -3,16 +3,13 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {emulatorAddress} from '../../scripts/lib/emulatorAccess';
 import {stackPorts} from '../../scripts/lib/ports';
-import {buildWebApp, serveWebApp, webFolderFor} from '../../scripts/lib/webApp';
+import {builtWebApp, serveWebApp} from '../../scripts/lib/webApp';
 
 /** Serves a copy outside the repository, so that the build has nothing else to lean on. */
 export default async function serveApp() {
-  const port = stackPorts().web;
-  const built = webFolderFor(port);
-  if (!process.env.DDR_SKIP_BUILD) await buildWebApp(built);
   const copy = await mkdtemp(path.join(tmpdir(), 'ddr-web-'));
-  await cp(built, copy, {recursive: true});
-  const server = await serveWebApp(copy, port, emulatorAddress());
+  await cp(await builtWebApp(), copy, {recursive: true});
+  const server = await serveWebApp(copy, stackPorts().web, emulatorAddress());
   return async () => {
     await server.close();
     await rm(copy, {recursive: true});

@@ -1,6 +1,6 @@
-import {difference} from 'es-toolkit';
+import {difference, once} from 'es-toolkit';
 import type {EmulatorAddresses} from '../../src/shared/config/settings';
-import {assertFree, HOST} from './ports';
+import {assertFree, HOST, stackPorts} from './ports';
 import {inRepo, succeeds, toolPath} from './script';
 
 /** One folder per stack, so that a build never empties what another is serving. */
@@ -22,6 +22,13 @@ export async function buildWebApp(folder: string): Promise<void> {
   );
   if (!built) throw new Error('The browser build failed.');
 }
+
+/** The folder of the build that tests, benchmarks and screenshots use. A run makes it once. */
+export const builtWebApp = once(async (): Promise<string> => {
+  const folder = webFolderFor(stackPorts().web);
+  if (!process.env.DDR_SKIP_BUILD) await buildWebApp(folder);
+  return folder;
+});
 
 export interface WebServer {
   url: string;

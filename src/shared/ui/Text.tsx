@@ -1,5 +1,5 @@
-import {tva} from '@gluestack-ui/utils/nativewind-utils';
-import type {ReactNode} from 'react';
+import {cn} from '@gluestack-ui/utils/nativewind-utils';
+import {memo, type ReactNode} from 'react';
 import {Text as NativeText, type TextProps, type TextStyle} from 'react-native';
 import {tokenOf, type Tint} from '@/shared/theme/tones';
 import {useColors} from '@/shared/theme/useColors';
@@ -13,8 +13,6 @@ const variants = {
   label: 'text-sm font-semibold',
   caption: 'text-sm',
 };
-
-const classesOf = tva({variants: {variant: variants}});
 
 // Times and readings line up, and a running timer does not wobble.
 const evenDigits: TextStyle['fontVariant'] = ['tabular-nums'];
@@ -39,7 +37,7 @@ interface Props extends TextProps, Tint {
 }
 
 /** All text in the app. It follows the system's text size, and takes its colour from `tone` or `on`, never from a class. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   on,
@@ -51,9 +49,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={classesOf({variant, class: className})}
+      className={cn(variants[variant], className)}
       style={[{color, fontVariant: evenDigits}, style]}
       {...props}
     />
   );
-}
+});

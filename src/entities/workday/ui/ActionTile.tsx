@@ -1,6 +1,6 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {
   softFills,
@@ -39,7 +39,7 @@ const sizes = {
 };
 
 /** A button with its icon above its label. */
-export function ActionTile({
+export const ActionTile = memo(function ActionTile({
   label,
   icon,
   tone,
@@ -78,4 +78,4 @@ export function ActionTile({
       <Text {...textProps}>{label}</Text>
     </Tappable>
   );
-}
+});

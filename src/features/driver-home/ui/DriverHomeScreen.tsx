@@ -1,7 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Route from 'lucide-react-native/icons/route';
-import type {ReactNode} from 'react';
+import {useCallback, useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Sheet} from '@/domain/day/records';
 import {LONG_DAY_HOURS} from '@/domain/day/timer';
@@ -12,19 +11,21 @@ import {ReturnedSheets} from '@/entities/workday/ui/ReturnedSheets';
 import {formatDate} from '@/shared/i18n/format';
 import {useAppNavigation} from '@/shared/navigation/routes';
 import {Banner} from '@/shared/ui/Banner';
-import {ListGroup} from '@/shared/ui/ListGroup';
-import {ListRow} from '@/shared/ui/ListRow';
 import {Text} from '@/shared/ui/Text';
 import {useDriverHome} from '../model/useDriverHome';
 import {ActivityGrid} from './ActivityGrid';
 import {CurrentStopCard} from './CurrentStopCard';
+import {NextOrderRow} from './NextOrderRow';
 
 export function DriverHomeScreen({sheet}: {sheet: Sheet}): ReactNode {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
-  const {stop, running, age, hasTankCleaning, nextOrder, plates} =
-    useDriverHome(sheet);
+  const {stop, running, age, hasTankCleaning, plates} = useDriverHome(sheet);
+  const openInCar = useCallback(() => navigate('InCar'), [navigate]);
   const {workday} = sheet;
+  // Arrive changes the state and its button first. The card takes as long again, and follows.
+  const cardId = useDeferredValue(stop?.id);
+  const hasCard = stop && stop.id === cardId;
   // Location leads until the first stop. After that a refusal must not push the work out of sight.
   const locationLeads = sheet.stops.length === 0;
 
@@ -39,7 +40,7 @@ export function DriverHomeScreen({sheet}: {sheet: Sheet}): ReactNode {
           className="flex-1 bg-card"
           icon={LayoutGrid}
           label={t('inCar.open')}
-          onPress={() => navigate('InCar')}
+          onPress={openInCar}
         />
       }>
       {age !== 'usual' && (
@@ -58,20 +59,10 @@ export function DriverHomeScreen({sheet}: {sheet: Sheet}): ReactNode {
           }}
         />
       )}
-      {stop && <CurrentStopCard key={stop.id} sheet={sheet} stop={stop} />}
+      {hasCard && <CurrentStopCard key={stop.id} sheet={sheet} stop={stop} />}
       <ReturnedSheets />
       {locationLeads && <LocationBanner />}
-      {nextOrder && (
-        <ListGroup>
-          <ListRow
-            testID="next-order"
-            icon={Route}
-            title={t('day.nextOrder', {name: nextOrder.name})}
-            subtitle={nextOrder.address}
-            onPress={() => navigate('OrderDetail', {orderId: nextOrder.id})}
-          />
-        </ListGroup>
-      )}
+      {!hasCard && <NextOrderRow />}
       <ActivityGrid running={running} hasTankCleaning={hasTankCleaning} />
       {!locationLeads && <LocationBanner />}
       <Text testID="rig" variant="caption" tone="muted" className="text-center">

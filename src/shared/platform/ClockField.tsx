@@ -2,18 +2,15 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
-import {formatDate} from '@/shared/i18n/format';
 import {currentLanguage} from '@/shared/i18n/i18n';
 import {useColors, useScheme} from '@/shared/theme/useColors';
 import {BottomSheet} from '@/shared/ui/BottomSheet';
 import {Button} from '@/shared/ui/Button';
 import {FieldButton} from '@/shared/ui/FieldButton';
-import {clockFormats, type ClockFieldProps} from './clockValue';
+import {clockFace, clockFormats, type ClockFieldProps} from './clockValue';
 
 /** Regions with a 24-hour clock, as on the sheet. */
 const iosLocales = {en: 'en-GB', nl: 'nl-BE', fr: 'fr-BE'};
@@ -56,12 +53,7 @@ export function ClockField({
 
   return (
     <>
-      <FieldButton
-        {...field}
-        icon={isDate ? Calendar : Clock}
-        text={value && isDate ? formatDate(value) : value}
-        onPress={open}
-      />
+      <FieldButton {...field} {...clockFace(mode, value)} onPress={open} />
       {draft && (
         <BottomSheet open title={field.label} onClose={() => setDraft(null)}>
           <DateTimePicker

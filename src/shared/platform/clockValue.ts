@@ -1,3 +1,7 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import {formatDate} from '@/shared/i18n/format';
 import type {FieldProps} from '@/shared/ui/Field';
 
 export const clockFormats = {date: 'YYYY-MM-DD', time: 'HH:mm'};
@@ -11,4 +15,14 @@ export interface ClockFieldProps extends FieldProps {
   /** Called only with a complete value that differs from the one shown. */
   onChange: (value: string) => void;
   testID?: string;
+}
+
+/** A value as the sheet writes it, whatever the system's region. */
+export function clockFace(
+  mode: ClockMode,
+  value: string | null,
+): {icon: LucideIcon; text: string | null} {
+  return mode === 'date'
+    ? {icon: Calendar, text: value && formatDate(value)}
+    : {icon: Clock, text: value};
 }

@@ -54,7 +54,7 @@ export function TextField({
           secureTextEntry={secureTextEntry && !revealed}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={cn(
-            'min-w-0 flex-1 self-stretch px-0 py-3 text-[1rem] text-ink web:outline-none',
+            'min-w-0 flex-1 self-stretch px-0 py-3 text-[1rem] text-ink web:text-ellipsis web:outline-none',
             input.multiline && 'min-h-24',
             className,
           )}

@@ -7,6 +7,7 @@ import {stopNameOf} from '@/domain/day/sheet';
 import {useView} from '@/entities/ledger/model/useRecords';
 import {TileGrid} from '@/entities/workday/ui/TileGrid';
 import {formatNumber} from '@/shared/i18n/format';
+import {useIsTablet} from '@/shared/lib/useIsTablet';
 import {Tappable} from '@/shared/ui/Tappable';
 import {Text} from '@/shared/ui/Text';
 import {PlaceOffer} from './PlaceOffer';
@@ -25,6 +26,7 @@ export function StopTiles({sheet, stop, large}: Props): ReactNode {
   const [editing, setEditing] = useState<StopValue | null>(null);
   const name = useView(view => stopNameOf(stop, view));
   const missing = missingOfStop(stop);
+  const roomy = useIsTablet() && large;
 
   const tile = (
     field: StopValue,
@@ -41,6 +43,7 @@ export function StopTiles({sheet, stop, large}: Props): ReactNode {
         className={cn(
           'grow justify-center rounded-xl border py-1',
           large ? 'min-h-[72px] px-3' : 'min-h-[52px] px-2',
+          roomy && 'min-h-32 px-5',
           isMissing
             ? 'border-transparent bg-warning-soft'
             : 'border-line bg-card',
@@ -55,8 +58,8 @@ export function StopTiles({sheet, stop, large}: Props): ReactNode {
         <Text
           variant={large ? 'title' : 'strong'}
           tone={isMissing ? 'warning' : undefined}
-          numberOfLines={1}
-          className={large ? 'text-xl' : undefined}>
+          numberOfLines={large ? 2 : 1}
+          className={cn(large && (roomy ? 'text-3xl' : 'text-xl leading-6'))}>
           {typeof value === 'number' ? formatNumber(value) : (value ?? blank)}
         </Text>
       </Tappable>

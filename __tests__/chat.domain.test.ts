@@ -4,15 +4,12 @@ import {markRead, sendMessage} from '@/domain/chat/commands';
 import {directIdOf, groupIdOf} from '@/domain/chat/conversationId';
 import {inboxOf} from '@/domain/chat/inbox';
 import {splitLinks} from '@/domain/chat/links';
+import {latestMessages} from '@/domain/chat/queries';
 import {withLatestPage, withOlderPage} from '@/domain/chat/span';
 import {daysOf, isLate, stateOf, threadOf} from '@/domain/chat/thread';
 import {unreadCount} from '@/domain/chat/unread';
 import {runQuery} from '@/domain/records/query';
-import {
-  latestMessages,
-  messagesBefore,
-  messagesSince,
-} from '@/shared/firebase/queries/chat';
+import {messagesBefore, messagesSince} from '@/shared/firebase/queries/chat';
 import {at, conversationEndingIn, GROUP, message} from './support/chat';
 import {openTestLedger, receive} from './support/ledger';
 

@@ -16,6 +16,7 @@ import {
 } from './support/chat';
 import {startDay} from './support/driver';
 import {expect, test} from './support/fixtures';
+import {todayRow} from './support/office';
 
 const expectUnread = (page: Page, count: number, timeout?: number) =>
   expect(shown(page, 'unread-total')).toHaveText(count ? [`${count}`] : [], {
@@ -48,7 +49,7 @@ test('acceptance 7: Unload and a message wait in airplane mode, then arrive once
   await setOffline(false, driver);
   await allSent(driver);
   await expect(state).toHaveAccessibleName('Sent');
-  await shown(planner, 'today-row').filter({hasText: 'Driver One'}).click();
+  await todayRow(planner).click();
   await expect(
     shown(planner, 'sheet-row').filter({hasText: 'Unload'}),
   ).toHaveCount(1);

@@ -55,7 +55,7 @@ test('the demo runs in two tabs, and its data outlives a restart and a --fresh r
   test.setTimeout(15 * 60_000);
   async function driverOneToday(where: BrowserContext, login?: string) {
     const manager = await openTab(where, 1, login);
-    return shown(manager, 'today-row').filter({hasText: 'Driver One'});
+    return todayRow(manager);
   }
 
   await startDemo();

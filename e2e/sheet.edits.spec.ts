@@ -5,6 +5,7 @@ import {update} from '../src/domain/changes/writes';
 import {expectAccessible, goTo, shown} from './support/app';
 import {chooseVehicle, enterNumber} from './support/driver';
 import {expect, test as base} from './support/fixtures';
+import {todayRow} from './support/office';
 import {at, clockAt, ENDED, recordDay, TUESDAY} from './support/recordedDay';
 import {fillTimes, openRow, saveForm, sheetRow} from './support/sheet';
 
@@ -52,7 +53,7 @@ test('a forgotten stop is added with every field, and the manager sees that it w
   await expect(shown(page, 'sheet-row')).toHaveText(row);
   await expectAccessible(page);
   const office = await openAs(company.planner1, clockAt(at('17:00')));
-  await shown(office, 'today-row').filter({hasText: 'Driver One'}).click();
+  await todayRow(office).click();
   await expect(shown(office, 'sheet-row')).toHaveText(row);
 });
 
@@ -253,6 +254,7 @@ test('a returned day’s start, truck and end are corrected', async ({
   await enterNumber(page, 'start-odometer', 120460);
   await shown(page, 'day-end-time').fill('15:30');
   await enterNumber(page, 'end-odometer', 120760);
+  await expect(page.getByText('15:30', {exact: true})).toBeVisible();
   await shown(page, 'form-save').click();
   await expect(page.getByText('would fall outside the day')).toContainText(
     'Plain Foods',

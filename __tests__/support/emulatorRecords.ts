@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Message, ReadMarker} from '../../src/domain/chat/records';
 import {markerIdOf} from '../../src/domain/chat/conversationId';
 import type {Order, User} from '../../src/domain/company/records';
+import {blankActivity, blankStop} from '../../src/domain/day/blanks';
 import {HOUR} from '../../src/domain/day/dates';
 import type {
   Activity,
@@ -67,19 +68,7 @@ export const aLock = (day: Workday): DayLock => ({
 });
 
 export const aStop = (day: Workday, fields: Partial<Stop> = {}): Stop => ({
-  ...partOf(day),
-  orderId: null,
-  placeId: null,
-  customerId: null,
-  arrivedAt: day.startedAt + HOUR,
-  departedAt: null,
-  amended: [],
-  odometer: null,
-  type: 'other',
-  consignmentNo: null,
-  pallets: null,
-  rollContainers: null,
-  notes: null,
+  ...blankStop(randomUUID(), day, day.startedAt + HOUR),
   ...fields,
 });
 
@@ -87,18 +76,7 @@ export const anActivity = (
   day: Workday,
   fields: Partial<Activity> = {},
 ): Activity => ({
-  ...partOf(day),
-  stopId: null,
-  kind: 'break',
-  startedAt: day.startedAt + 2 * HOUR,
-  endedAt: null,
-  amended: [],
-  litres: null,
-  newVehicleId: null,
-  newTrailerId: null,
-  odometer: null,
-  newOdometer: null,
-  disputedOdometer: null,
+  ...blankActivity(randomUUID(), day, 'break', day.startedAt + 2 * HOUR),
   ...fields,
 });
 

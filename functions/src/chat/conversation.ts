@@ -5,12 +5,13 @@ import {
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 import {markerIdOf, partiesOf} from '../../../src/domain/chat/conversationId';
+import {latestMessages} from '../../../src/domain/chat/queries';
 import type {Conversation} from '../../../src/domain/chat/records';
 import type {Instant} from '../../../src/domain/records/base';
 import {encodeRecord} from '../../../src/domain/records/instants';
 import {countQuery, docOf, readQuery, readRecord, recordOf} from '../lib/admin';
 import {memberIdsOf} from './members';
-import {lastMessage, messagesBetween, sentBetween} from './queries';
+import {messagesBetween, sentBetween} from './queries';
 
 const LOST_RACE = [
   GrpcStatus.ALREADY_EXISTS,
@@ -41,7 +42,7 @@ async function derive(
   id: string,
 ): Promise<Conversation | undefined> {
   const [[last], memberIds] = await Promise.all([
-    readQuery(lastMessage(companyId, id)),
+    readQuery(latestMessages(companyId, id, 1)),
     memberIdsOf(companyId, id),
   ]);
   if (!last?.sentAt) return undefined;

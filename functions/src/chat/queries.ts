@@ -1,19 +1,5 @@
-import {NEWEST_FIRST} from '../../../src/domain/chat/order';
 import type {Instant} from '../../../src/domain/records/base';
 import type {Query} from '../../../src/domain/records/query';
-
-export function lastMessage(
-  companyId: string,
-  conversationId: string,
-): Query<'messages'> {
-  return {
-    table: 'messages',
-    parentId: conversationId,
-    where: [['companyId', '==', companyId]],
-    orderBy: NEWEST_FIRST,
-    limit: 1,
-  };
-}
 
 export function messagesBetween(
   conversationId: string,

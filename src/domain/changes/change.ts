@@ -106,3 +106,8 @@ export const isCall = ({kind}: Change): boolean =>
 
 export const isSilent = ({kind}: Change): boolean =>
   (silentKinds as readonly string[]).includes(kind);
+
+/** The changes that the user made, and is told about. */
+export const actionsAmong = (
+  changes: readonly PendingChange[],
+): PendingChange[] => changes.filter(change => !isSilent(change));

@@ -1,15 +1,7 @@
 import type {Instant} from '../records/base';
-import type {Query} from '../records/query';
 import type {Message} from './records';
 
 export type Position = Pick<Message, 'sentAt' | 'ordinal' | 'id'>;
-
-/** The reverse of `compareMessages`, for Firestore. */
-export const NEWEST_FIRST: Query<'messages'>['orderBy'] = [
-  ['sentAt', 'desc'],
-  ['ordinal', 'desc'],
-  ['id', 'desc'],
-];
 
 const timeOf = ({sentAt}: Position): Instant => sentAt ?? Number.MAX_VALUE;
 

@@ -17,10 +17,7 @@ export function metresTo({lat, lng}: Place, position: Position): number {
 }
 
 /** The places whose radius holds the position, nearest first. */
-export function placesInRange(
-  places: readonly Place[],
-  position: Position,
-): Place[] {
+function placesInRange(places: readonly Place[], position: Position): Place[] {
   return sortBy(
     places.filter(place => metresTo(place, position) <= place.radiusM),
     [place => metresTo(place, position)],

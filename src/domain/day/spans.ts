@@ -43,7 +43,7 @@ export function spansOf(
   ];
 }
 
-export function overlaps(a: Span, b: Span): boolean {
+function overlaps(a: Span, b: Span): boolean {
   return a.start < (b.end ?? Infinity) && b.start < (a.end ?? Infinity);
 }
 

@@ -34,7 +34,7 @@ export interface Totals {
 }
 
 /** Between the clock times that the sheet shows, so that a reader's own sums agree. */
-export function durationOf({start, end}: Span, now: Instant): number {
+function durationOf({start, end}: Span, now: Instant): number {
   return Math.max(0, floorToMinute(end ?? now) - floorToMinute(start));
 }
 

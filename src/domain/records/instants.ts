@@ -16,13 +16,13 @@ type TimestampClass<T> = new (seconds: number, nanoseconds: number) => T;
 
 const isTimeField = (field: string): boolean => field.endsWith('At');
 
-export function toTimestamp<T>(at: Instant, Timestamp: TimestampClass<T>): T {
+function toTimestamp<T>(at: Instant, Timestamp: TimestampClass<T>): T {
   const micros = Math.round(at * 1000);
   const seconds = Math.floor(micros / 1e6);
   return new Timestamp(seconds, (micros - seconds * 1e6) * 1000);
 }
 
-export function toInstant({seconds, nanoseconds}: TimestampLike): Instant {
+function toInstant({seconds, nanoseconds}: TimestampLike): Instant {
   return seconds * 1000 + nanoseconds / 1e6;
 }
 

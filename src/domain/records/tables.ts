@@ -41,7 +41,7 @@ export interface Tables {
 export type Table = keyof Tables;
 
 /** The phone files these tables per parent, so that history never slows a tap. */
-export const parentFields = {
+const parentFields = {
   stops: 'workdayId',
   activities: 'workdayId',
   locationPoints: 'workdayId',

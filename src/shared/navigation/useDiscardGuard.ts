@@ -1,18 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
-import {t} from '@/shared/i18n/i18n';
-import {askToConfirm} from '@/shared/ui/confirm';
+import {askToDiscard} from '@/shared/ui/confirm';
 import {useAppNavigation} from './routes';
-
-export function askToDiscard(): Promise<boolean> {
-  return askToConfirm({
-    title: t('common.unsaved.title'),
-    message: t('common.unsaved.message'),
-    confirmLabel: t('common.unsaved.discard'),
-    cancelLabel: t('common.unsaved.keep'),
-    tone: 'danger',
-  });
-}
 
 /**
  * Asks before a screen with unsaved input is left. The function that it returns

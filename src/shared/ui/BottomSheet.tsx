@@ -7,6 +7,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ThemeScope} from '@/shared/theme/Theme';
+import {askToDiscard} from './confirm';
 import {IconButton} from './IconButton';
 import {NoticeHost} from './NoticeHost';
 import {Scrim} from './Scrim';
@@ -41,8 +42,8 @@ interface Props extends SheetProps {
   children: ReactNode;
   /** Takes the full height, for content whose own height keeps changing. */
   tall?: boolean;
-  /** Turns swiping down off. Set it while `onClose` may leave the sheet open. */
-  guarded?: boolean;
+  /** With unsaved input, the sheet asks before it closes, and cannot be swiped down. */
+  isDirty?: boolean;
 }
 
 /** It slides in, but closes at once, so that the next tap never lands on a leaving sheet. */
@@ -53,12 +54,16 @@ export function BottomSheet({
   children,
   footer,
   tall,
-  guarded,
+  isDirty,
   testID,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   if (!open) return null;
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await askToDiscard())) onClose();
+  }
 
   const sheet = (
     <Sheet
@@ -66,14 +71,14 @@ export function BottomSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={slide}
-      enablePanDownToClose={!guarded}
+      enablePanDownToClose={!isDirty}
       enableContentPanningGesture={false}
       enableDynamicSizing={!tall}
       snapPoints={tall ? ['100%'] : undefined}
       topInset={insets.top + 16}
       handleComponent={Handle}
       backgroundComponent={Ground}
-      onClose={onClose}>
+      onClose={close}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           testID={testID}
@@ -88,7 +93,7 @@ export function BottomSheet({
               icon={X}
               tone="muted"
               label={t('common.close')}
-              onPress={onClose}
+              onPress={close}
             />
           </View>
           {children}
@@ -105,11 +110,11 @@ export function BottomSheet({
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+      onRequestClose={close}>
       <GestureHandlerRootView>
         <ThemeScope>
           <NoticeHost>
-            <Scrim onPress={onClose} />
+            <Scrim onPress={close} />
             <KeyboardAvoidingView
               behavior="padding"
               pointerEvents="box-none"

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {t} from '@/shared/i18n/i18n';
 
 export interface Question {
   title: string;
@@ -27,4 +28,14 @@ export function askToConfirm(question: Question): Promise<boolean> {
 export function answerQuestion(confirmed: boolean): void {
   confirmStore.getState().question?.resolve(confirmed);
   confirmStore.setState({question: null});
+}
+
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({
+    title: t('common.unsaved.title'),
+    message: t('common.unsaved.message'),
+    confirmLabel: t('common.unsaved.discard'),
+    cancelLabel: t('common.unsaved.keep'),
+    tone: 'danger',
+  });
 }

@@ -1,16 +1,13 @@
 import {isEqual} from 'es-toolkit';
 import {create} from 'zustand';
 import type {Position} from '@/domain/chat/order';
+import {latestMessages} from '@/domain/chat/queries';
 import {withLatestPage, withOlderPage, type Span} from '@/domain/chat/span';
 import {runQuery} from '@/domain/records/query';
 import type {Ledger} from '@/entities/ledger/model/Ledger';
 import {currentLedger} from '@/entities/ledger/model/ledgerStore';
 import {fetchRecords, type WatchStatus} from '@/entities/ledger/model/watch';
-import {
-  latestMessages,
-  messagesBefore,
-  messagesSince,
-} from '@/shared/firebase/queries/chat';
+import {messagesBefore, messagesSince} from '@/shared/firebase/queries/chat';
 import {followQuery} from './followQuery';
 
 /** Set anew when a span is saved, because the ledger does not announce notes. */

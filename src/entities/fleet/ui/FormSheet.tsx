@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {askToDiscard} from '@/shared/navigation/useDiscardGuard';
 import {BottomSheet} from '@/shared/ui/BottomSheet';
 import {Button} from '@/shared/ui/Button';
 import type {Savable} from './SaveButton';
@@ -12,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A short form over a screen. It asks before dropping what was entered. */
+/** A short form over a screen. */
 export function FormSheet({
   form,
   title,
@@ -20,16 +19,12 @@ export function FormSheet({
   onClose,
   children,
 }: Props): ReactNode {
-  async function close(): Promise<void> {
-    if (!form.isDirty || (await askToDiscard())) onClose();
-  }
-
   return (
     <BottomSheet
       open
       title={title}
-      guarded={form.isDirty}
-      onClose={close}
+      isDirty={form.isDirty}
+      onClose={onClose}
       footer={
         <Button
           testID="sheet-save"

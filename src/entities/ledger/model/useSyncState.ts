@@ -1,4 +1,4 @@
-import {isSilent} from '@/domain/changes/change';
+import {actionsAmong} from '@/domain/changes/change';
 import {useLink, usePendingChanges} from './ledgerStore';
 
 export type SyncState =
@@ -8,7 +8,7 @@ export type SyncState =
 export function useSyncState(): {state: SyncState; count: number} {
   const link = useLink(store => store.link);
   const {count, held} = usePendingChanges(changes => {
-    const actions = changes.filter(change => !isSilent(change));
+    const actions = actionsAmong(changes);
     return {count: actions.length, held: actions.some(({hold}) => hold)};
   });
   if (link === 'blocked') return {state: link, count};

@@ -26,7 +26,7 @@ const watches = new Map<string, Watch>();
 let source: RecordSource | null = null;
 
 /** Whether a listener's last result holds the record. */
-export function isWatched({table, id}: RecordRef): boolean {
+function isWatched({table, id}: RecordRef): boolean {
   return Array.from(watches.values()).some(
     ({query, ids}) => query.table === table && ids.has(id),
   );

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {stopTypes} from '@/domain/company/records';
 import {dayLimits, type Sheet, type Stop} from '@/domain/day/records';
 import type {Refusal} from '@/domain/day/refusal';
 import {editStop, type StopEdit} from '@/domain/day/stopCommands';
 import {perform} from '@/entities/ledger/model/perform';
+import {stopTypeOptions} from '@/entities/order/model/stopTypeOptions';
 import {arrivalPositionOf} from '@/entities/workday/model/dayActions';
 import {refusalText} from '@/entities/workday/model/refusalText';
 import {EntrySheet} from '@/entities/workday/ui/EntrySheet';
@@ -125,11 +125,7 @@ export function StopValueSheet({
         <OptionSheet
           open
           title={t('day.stop.type')}
-          optionTestID="type-option"
-          options={stopTypes.map(value => ({
-            value,
-            label: t(`orders.types.${value}`),
-          }))}
+          options={stopTypeOptions()}
           value={stop.type}
           onClose={onClose}
           onChange={type => save({type})}

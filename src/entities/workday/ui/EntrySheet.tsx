@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {askToDiscard} from '@/shared/navigation/useDiscardGuard';
 import {BottomSheet} from '@/shared/ui/BottomSheet';
 import {Button} from '@/shared/ui/Button';
 
@@ -13,7 +12,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A bottom sheet for one value. It asks before it drops what was typed. */
+/** A bottom sheet for one value. */
 export function EntrySheet({
   title,
   isDirty,
@@ -27,10 +26,8 @@ export function EntrySheet({
       open
       title={title}
       tall={!onSave}
-      guarded={isDirty}
-      onClose={async () => {
-        if (!isDirty || (await askToDiscard())) onClose();
-      }}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         onSave && (
           <Button

@@ -1,27 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {byName} from '@/domain/company/byName';
-import {useRecords} from '@/entities/ledger/model/useRecords';
+import {useFleetOptions} from '@/entities/fleet/model/useFleetOptions';
 import type {FieldProps} from '@/shared/ui/Field';
 import {Picker} from '@/shared/ui/Picker';
 
 interface Props<V> extends Partial<FieldProps> {
   value: string | null;
   onChange: (id: V) => void;
-}
-
-/** A retired one stays in the list while it is the chosen one. */
-function usePlates(
-  table: 'vehicles' | 'trailers',
-  chosenId: string | null,
-): {value: string; label: string}[] {
-  const offered = useRecords(table).filter(
-    ({id, retired}) => !retired || id === chosenId,
-  );
-  return byName(offered, ({plate}) => plate).map(({id, plate}) => ({
-    value: id,
-    label: plate,
-  }));
 }
 
 export function VehiclePicker({value, ...props}: Props<string>): ReactNode {
@@ -31,7 +16,7 @@ export function VehiclePicker({value, ...props}: Props<string>): ReactNode {
       testID="vehicle-picker"
       optionTestID="vehicle-option"
       label={t('day.vehicle')}
-      options={usePlates('vehicles', value)}
+      options={useFleetOptions('vehicles', value)}
       value={value ?? ''}
       {...props}
     />
@@ -40,7 +25,7 @@ export function VehiclePicker({value, ...props}: Props<string>): ReactNode {
 
 export function TrailerPicker(props: Props<string | null>): ReactNode {
   const {t} = useTranslation();
-  const plates = usePlates('trailers', props.value);
+  const plates = useFleetOptions('trailers', props.value);
   return (
     <Picker
       testID="trailer-picker"

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {byName} from '@/domain/company/byName';
 import type {Order} from '@/domain/company/records';
 import {orderSchema, type OrderFields} from '@/domain/company/schemas';
 import {queueCall, type Call} from '@/entities/fleet/model/queueCall';
 import {useCallForm, type CallForm} from '@/entities/fleet/model/useCallForm';
-import {useRecord, useRecords} from '@/entities/ledger/model/useRecords';
+import {useFleetOptions} from '@/entities/fleet/model/useFleetOptions';
+import {useRecord} from '@/entities/ledger/model/useRecords';
 import {formatDay} from '@/shared/i18n/format';
 import {useRouteParams} from '@/shared/navigation/routes';
 import {askToConfirm} from '@/shared/ui/confirm';
@@ -42,9 +42,7 @@ export function useOrderForm(): OrderForm {
   const {date, driverId, orderId} = useRouteParams<'EditOrder'>();
   const order = useRecord('orders', orderId);
   const driver = useRecord('users', driverId);
-  const customers = useRecords('customers').filter(
-    ({id, retired}) => !retired || id === order?.customerId,
-  );
+  const customers = useFleetOptions('customers', order?.customerId);
   const form = useCallForm({
     schema: orderSchema,
     blank,
@@ -62,13 +60,7 @@ export function useOrderForm(): OrderForm {
     order,
     deleted: !!orderId && !order,
     heading: `${driver?.displayName} · ${formatDay(date)}`,
-    customers: [
-      {value: null, label: t('planning.noCustomer')},
-      ...byName(customers, ({name}) => name).map(({id, name}) => ({
-        value: id,
-        label: name,
-      })),
-    ],
+    customers: [{value: null, label: t('planning.noCustomer')}, ...customers],
     async withdraw(how, id) {
       const confirmed = await askToConfirm({
         title: t(`planning.${how}.title`),

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpenOrder} from '@/domain/company/orderProgress';
-import {stopTypes} from '@/domain/company/records';
 import {SaveButton} from '@/entities/fleet/ui/SaveButton';
+import {stopTypeOptions} from '@/entities/order/model/stopTypeOptions';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -42,10 +42,7 @@ export function EditOrderScreen(): ReactNode {
           <Chips
             {...form.choice('type')}
             label={t('orders.type')}
-            options={stopTypes.map(value => ({
-              value,
-              label: t(`orders.types.${value}`),
-            }))}
+            options={stopTypeOptions()}
           />
         </Field>
         <FormTextField

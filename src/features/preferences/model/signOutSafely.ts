@@ -1,13 +1,11 @@
-import {isSilent} from '@/domain/changes/change';
+import {actionsAmong} from '@/domain/changes/change';
 import {currentLedger, useLink} from '@/entities/ledger/model/ledgerStore';
 import {signOut} from '@/processes/sync/session';
 import {t} from '@/shared/i18n/i18n';
 import {askToConfirm, type Question} from '@/shared/ui/confirm';
 
 function warningNow(): Question | null {
-  const count = currentLedger()?.changes.filter(
-    change => !isSilent(change),
-  ).length;
+  const count = actionsAmong(currentLedger()?.changes ?? []).length;
   if (count) {
     return {
       title: t('preferences.pending.title', {count}),

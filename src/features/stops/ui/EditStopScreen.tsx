@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {stopTypes} from '@/domain/company/records';
 import type {Sheet, Stop} from '@/domain/day/records';
+import {stopTypeOptions} from '@/entities/order/model/stopTypeOptions';
 import {FormPage} from '@/entities/sheet/ui/FormPage';
 import {OdometerField} from '@/entities/workday/ui/OdometerField';
 import {useRouteParams} from '@/shared/navigation/routes';
@@ -60,11 +60,7 @@ function StopEditor({
       <Field label={t('day.stop.type')}>
         <Chips
           label={t('day.stop.type')}
-          options={stopTypes.map(value => ({
-            value,
-            label: t(`orders.types.${value}`),
-            testID: `stop-type-${value}`,
-          }))}
+          options={stopTypeOptions()}
           value={values.type}
           onChange={type => set({type})}
         />

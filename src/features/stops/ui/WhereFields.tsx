@@ -1,9 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {byName} from '@/domain/company/byName';
 import type {Sheet, Stop} from '@/domain/day/records';
-import {useRecords} from '@/entities/ledger/model/useRecords';
+import {useFleetOptions} from '@/entities/fleet/model/useFleetOptions';
 import {PlaceChooser} from '@/entities/stop/ui/PlaceChooser';
 import {FieldButton} from '@/shared/ui/FieldButton';
 import {Picker} from '@/shared/ui/Picker';
@@ -20,9 +19,7 @@ export function WhereFields({sheet, stop, form}: Props): ReactNode {
   const {t} = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const {customerId} = form.values;
-  const customers = useRecords('customers').filter(
-    ({id, retired}) => !retired || id === customerId,
-  );
+  const customers = useFleetOptions('customers', customerId);
   return (
     <>
       <FieldButton
@@ -48,13 +45,7 @@ export function WhereFields({sheet, stop, form}: Props): ReactNode {
         testID="stop-customer"
         optionTestID="customer-option"
         label={t('stops.customer')}
-        options={[
-          {value: null, label: t('stops.noCustomer')},
-          ...byName(customers, ({name}) => name).map(({id, name}) => ({
-            value: id,
-            label: name,
-          })),
-        ]}
+        options={[{value: null, label: t('stops.noCustomer')}, ...customers]}
         value={customerId}
         onChange={id => form.set({customerId: id})}
       />

@@ -1,5 +1,5 @@
 import {partition} from 'es-toolkit';
-import {isSilent, type PendingChange} from '@/domain/changes/change';
+import {actionsAmong, type PendingChange} from '@/domain/changes/change';
 import {withoutChange} from '@/domain/changes/dependencies';
 import type {Ledger} from '@/entities/ledger/model/Ledger';
 import {useLedgerStore} from '@/entities/ledger/model/ledgerStore';
@@ -21,9 +21,6 @@ export interface Unsent {
   retry(change?: PendingChange): Promise<void>;
   discard(change: PendingChange): Promise<void>;
 }
-
-const actionsAmong = (changes: readonly PendingChange[]): PendingChange[] =>
-  changes.filter(change => !isSilent(change));
 
 export function useUnsent(): Unsent | null {
   // No selector: a refusal's explanation follows the server's records too.

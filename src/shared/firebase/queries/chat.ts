@@ -1,21 +1,9 @@
 import type {Actor} from '@/domain/changes/command';
-import {NEWEST_FIRST, type Position} from '@/domain/chat/order';
+import type {Position} from '@/domain/chat/order';
+import {latestMessages} from '@/domain/chat/queries';
 import {PAGE_SIZE} from '@/domain/chat/span';
 import type {Instant} from '@/domain/records/base';
 import type {Query} from '@/domain/records/query';
-
-export function latestMessages(
-  companyId: string,
-  conversationId: string,
-): Query<'messages'> {
-  return {
-    table: 'messages',
-    parentId: conversationId,
-    where: [['companyId', '==', companyId]],
-    orderBy: NEWEST_FIRST,
-    limit: PAGE_SIZE,
-  };
-}
 
 export function messagesSince(
   companyId: string,

@@ -1,5 +1,6 @@
 import {anOrder} from '../__tests__/support/emulatorRecords';
 import {commitWrites} from '../functions/src/lib/admin';
+import {isCommit} from '../scripts/lib/networkProxy';
 import {insert} from '../src/domain/changes/writes';
 import {HOUR, localDateOf} from '../src/domain/day/dates';
 import {expectAccessible, goTo, shown} from './support/app';
@@ -36,6 +37,38 @@ for (const [outage, fate] of [
     expect(activities[0].startedAt).toBeLessThanOrEqual(tappedBy);
   });
 }
+
+test('requests left unanswered by a long silence do not block the queue after it', async ({
+  company,
+  network,
+  openAs,
+}) => {
+  const page = await openAs(company.driver1, {baseURL: network.url});
+  await page.clock.install();
+  await page.reload();
+  await startDay(page);
+  await expectBadge(page, 'All sent');
+  const later = <T>(read: () => T) =>
+    expect.poll(() => page.clock.fastForward(5000).then(read), {
+      intervals: [300],
+      timeout: 45_000,
+    });
+
+  let unanswered = 0;
+  network.fateOf = request => {
+    if (isCommit(request)) unanswered++;
+    return 'silent';
+  };
+  await tap(page, 'break-toggle');
+  // Chromium opens six connections to a host, and Android five.
+  await later(() => unanswered).toBeGreaterThan(6);
+
+  network.fateOf = () => 'pass';
+  await later(() => shown(page, 'sync-badge').textContent()).toBe('All sent');
+  expect(await storedFor(company.driver1, 'activities')).toMatchObject([
+    {kind: 'break'},
+  ]);
+});
 
 test('Today keeps its rows through an outage and a restart, and catches up after', async ({
   company,

@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, Linking} from 'react-native';
+import * as links from '@/domain/chat/links';
 import {ThreadScreen} from '@/features/messages/ui/ThreadScreen';
 import {GROUP, message} from './support/chat';
 import {signInDriver} from './support/chatSession';
@@ -78,6 +79,14 @@ test('a phone number can be tapped and the text copied', async () => {
   await press('message-bubble');
   await press('message-copy');
   expect(Clipboard.setString).toHaveBeenCalledWith('Call 0470/12.34.56');
+});
+
+test('a new message does not redraw the older ones', async () => {
+  for (const text of ['one', 'two', 'three']) await send(text);
+  const drawText = jest.spyOn(links, 'splitLinks');
+  await send('four');
+  expect(drawText).toHaveBeenCalledWith('four');
+  expect(drawText).not.toHaveBeenCalledWith('one');
 });
 
 test('a thread left open in a pocket reads nothing until the app is in front', async () => {

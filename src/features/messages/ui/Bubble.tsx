@@ -1,6 +1,6 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {splitLinks} from '@/domain/chat/links';
@@ -33,7 +33,7 @@ function LinkedText({text}: {text: string}): ReactNode {
   );
 }
 
-export const Bubble = memo(function Bubble({
+export function Bubble({
   message,
   state,
   senderName,
@@ -79,4 +79,4 @@ export const Bubble = memo(function Bubble({
       </View>
     </>
   );
-});
+}

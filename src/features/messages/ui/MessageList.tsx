@@ -4,6 +4,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import {
   useCallback,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -24,6 +25,7 @@ import {IconButton} from '@/shared/ui/IconButton';
 import {useOlderMessages} from '../model/useOlderMessages';
 import type {ThreadItem} from '../model/useThread';
 import {Bubble} from './Bubble';
+import {MessageCell} from './MessageCell';
 import {useChatTheme} from './useChatTheme';
 
 /** The next page loads when one of this many oldest messages comes into view. */
@@ -70,6 +72,11 @@ export function MessageList({
   const {state, load} = useOlderMessages(conversationId);
   const scroller = useRef<ScrollView>(null);
   const [isAtLatest, setIsAtLatest] = useState(true);
+  const user = useMemo(() => ({id: userId}), [userId]);
+  const select = useCallback(
+    ({id}: MessageType.Any) => onSelect(id),
+    [onSelect],
+  );
 
   const messages = items
     .map((item, i): MessageType.Custom => ({
@@ -94,7 +101,7 @@ export function MessageList({
   return (
     <View className="flex-1">
       <Chat
-        user={{id: userId}}
+        user={user}
         messages={messages}
         theme={theme}
         usePreviewData={false}
@@ -102,8 +109,8 @@ export function MessageList({
         customBottomComponent={nothing}
         renderBubble={renderBubble}
         onSendPress={noop}
-        onMessagePress={({id}) => onSelect(id)}
-        onMessageLongPress={({id}) => onSelect(id)}
+        onMessagePress={select}
+        onMessageLongPress={select}
         flatListProps={{
           testID: 'message-list',
           initialNumToRender: 15,
@@ -115,6 +122,7 @@ export function MessageList({
             minIndexForVisible: 0,
             autoscrollToTopThreshold: 80,
           },
+          CellRendererComponent: MessageCell,
           renderScrollComponent: props => (
             <Scroller {...props} ownRef={scroller} />
           ),

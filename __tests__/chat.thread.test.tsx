@@ -1,9 +1,17 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 import {AppState, Linking} from 'react-native';
+import {directIdOf} from '@/domain/chat/conversationId';
 import * as links from '@/domain/chat/links';
+import {useUnreadTotal} from '@/entities/conversation/model/useUnreadTotal';
+import * as lengthError from '@/features/messages/model/lengthError';
 import {ThreadScreen} from '@/features/messages/ui/ThreadScreen';
-import {GROUP, message} from './support/chat';
+import {conversationEndingIn, GROUP, message} from './support/chat';
 import {signInDriver} from './support/chatSession';
 import {memoryStore, receive} from './support/ledger';
 import {renderInApp} from './support/render';
@@ -55,6 +63,24 @@ test('text that the phone cannot store returns to the input', async () => {
   expect(screen.queryByTestId('message-bubble')).toBeNull();
 });
 
+test('quick replies give way to typed text, and return once it is stored', async () => {
+  expect(screen.getByText('On my way')).toBeOnTheScreen();
+  await act(async () => fireEvent.changeText(input(), 'Flat tyre'));
+  expect(screen.queryByText('On my way')).toBeNull();
+
+  let finishWrite;
+  writeToDisk.mockImplementationOnce(write =>
+    new Promise(resolve => (finishWrite = resolve)).then(write),
+  );
+  await press('message-send');
+  expect(input()).toHaveDisplayValue('');
+  expect(screen.queryByText('On my way')).toBeNull();
+
+  await act(async () => finishWrite());
+  expect(screen.getByTestId('message-text')).toHaveTextContent('Flat tyre');
+  expect(screen.getByText('On my way')).toBeOnTheScreen();
+});
+
 test('a refused message can be retried, or discarded after a question', async () => {
   await send('Flat tyre');
   await act(() => ledger.flag(ledger.changes[0], null));
@@ -81,12 +107,31 @@ test('a phone number can be tapped and the text copied', async () => {
   expect(Clipboard.setString).toHaveBeenCalledWith('Call 0470/12.34.56');
 });
 
-test('a new message does not redraw the older ones', async () => {
+test('a new message redraws neither the older ones nor the input', async () => {
   for (const text of ['one', 'two', 'three']) await send(text);
   const drawText = jest.spyOn(links, 'splitLinks');
   await send('four');
-  expect(drawText).toHaveBeenCalledWith('four');
-  expect(drawText).not.toHaveBeenCalledWith('one');
+  const drawInput = jest.spyOn(lengthError, 'lengthErrorOf');
+  await act(async () =>
+    receive(ledger, 'messages', message('five', 'planner', Date.now())),
+  );
+  expect(drawText.mock.calls).toEqual([['four'], ['five']]);
+  expect(drawInput).not.toHaveBeenCalled();
+});
+
+test('the unread total never counts the thread in sight, not even for a moment', async () => {
+  const totals = new Set();
+  renderHook(() => totals.add(useUnreadTotal()));
+  const arrive = last =>
+    act(async () => {
+      const unread = {driver: {count: 1, since: 0}};
+      receive(ledger, 'conversations', conversationEndingIn(last, unread));
+    });
+  await arrive(message('here', 'planner', 10));
+  expect([...totals]).toEqual([0]);
+  const conversationId = directIdOf('driver', 'colleague');
+  await arrive(message('elsewhere', 'colleague', 11, {conversationId}));
+  expect([...totals]).toEqual([0, 1]);
 });
 
 test('a thread left open in a pocket reads nothing until the app is in front', async () => {

@@ -118,8 +118,10 @@ test('two drivers and two managers, on and off line, end with one order and the 
   await openThread(two, 'Driver One');
   for (const page of [one, two])
     await expectThread(page, ['Lunch?', 'Coffee?']);
-  for (const page of [one, two, planner, colleague])
+  for (const page of [one, two, planner, colleague]) {
+    await openInbox(page);
     await expectUnread(page, 0);
+  }
 });
 
 test('a planner reads on the tablet, by way of the notification: 0 on their phone, another planner unchanged', async ({
@@ -208,6 +210,7 @@ test('10 messages cached unopened, 70 arrive while offline: unread 70, and scrol
   await expect(shown(driver, 'load-older')).toHaveCount(0);
   await shown(driver, 'to-latest').click();
   await expect(bubble(driver, '79')).toBeInViewport();
+  await openInbox(driver);
   await expectUnread(driver, 0);
 });
 

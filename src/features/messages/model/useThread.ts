@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {isMember, partiesOf} from '@/domain/chat/conversationId';
 import {
   daysOf,
@@ -100,9 +100,11 @@ export function useThread(conversationId: string): Thread {
     nameOf,
   ]);
 
+  // A new message of our own leaves the phone before its bubble is drawn.
+  const deferred = useDeferredValue(items);
   const oldest = items[0]?.message;
   return {
-    items,
+    items: items.at(-1)?.state === 'waiting' ? deferred : items,
     status: isOffline ? 'offline' : status,
     hasAccess: isMember(conversationId, user),
     hasOlder:

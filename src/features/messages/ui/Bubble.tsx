@@ -1,6 +1,7 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
+import {isEqual} from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {splitLinks} from '@/domain/chat/links';
@@ -33,7 +34,7 @@ function LinkedText({text}: {text: string}): ReactNode {
   );
 }
 
-export function Bubble({
+export const Bubble = memo(function Bubble({
   message,
   state,
   senderName,
@@ -79,4 +80,4 @@ export function Bubble({
       </View>
     </>
   );
-}
+}, isEqual);

@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Platform,
@@ -28,7 +28,7 @@ const sendOnEnter = (send: () => void): TextInputProps['onKeyPress'] =>
     },
   });
 
-export function Composer({
+export const Composer = memo(function Composer({
   conversationId,
 }: {
   conversationId: string;
@@ -37,11 +37,11 @@ export function Composer({
   const colors = useColors();
   const scheme = useScheme();
   const {role} = useUser();
-  const {text, type, send} = useComposer(conversationId);
+  const {text, hasDraft, type, send} = useComposer(conversationId);
   const error = lengthErrorOf(text);
   return (
     <View className="gap-2 py-2">
-      {role === 'driver' && text === '' && (
+      {role === 'driver' && !hasDraft && (
         <QuickReplies conversationId={conversationId} />
       )}
       {!!error && (
@@ -75,4 +75,4 @@ export function Composer({
       </View>
     </View>
   );
-}
+});

@@ -1,7 +1,8 @@
 import {Chat, type MessageType} from '@flyerhq/react-native-chat-ui';
-import {noop} from 'es-toolkit';
+import {isEqual, noop} from 'es-toolkit';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import {
+  memo,
   useCallback,
   useImperativeHandle,
   useMemo,
@@ -60,7 +61,7 @@ const renderBubble = ({message}: {message: MessageType.Any}): ReactNode => (
 const nothing = (): null => null;
 
 /** The library lays out the thread. Bubbles and input are ours, so none of its own texts shows. */
-export function MessageList({
+export const MessageList = memo(function MessageList({
   conversationId,
   items,
   hasOlder,
@@ -115,6 +116,7 @@ export function MessageList({
           testID: 'message-list',
           initialNumToRender: 15,
           maxToRenderPerBatch: 15,
+          windowSize: 5,
           keyboardShouldPersistTaps: 'handled',
           showsVerticalScrollIndicator: true,
           contentContainerStyle: {flexGrow: 1, paddingBottom: 8},
@@ -151,4 +153,4 @@ export function MessageList({
       )}
     </View>
   );
-}
+}, isEqual);

@@ -1,7 +1,8 @@
 import notifee from '@notifee/react-native';
-import {noop} from 'es-toolkit';
+import {noop, range} from 'es-toolkit';
 import {markRead} from '@/domain/chat/commands';
 import {createInProcessGateway} from '@/domain/push/inProcessGateway';
+import {runQuery} from '@/domain/records/query';
 import {openThread} from '@/entities/conversation/model/openThread';
 import {setRecordSource} from '@/entities/ledger/model/watch';
 import {useSession} from '@/entities/session/model/sessionStore';
@@ -65,30 +66,51 @@ test('reading withdraws a notification, and signing out withdraws the rest', asy
   expect(shownIds()).toEqual(['first', 'second']);
 });
 
-test('background fetch delivers what is new in the inbox once, also across a restart', async () => {
-  const inbox = [];
+describe('background fetch', () => {
+  let inbox;
+  let delivered;
+  let clock = 0;
   const arrive = id =>
     inbox.push({
       ...payload(id),
       companyId: 'co',
       userId: 'driver',
-      createdAt: inbox.length,
+      createdAt: ++clock,
     });
-  const delivered = [];
-  inboxReceiver.onMessage(({id}) => delivered.push(id));
-  setRecordSource({
-    fetch: async () => [...inbox].reverse(),
-    listen: () => noop,
+  beforeAll(() => {
+    inboxReceiver.onMessage(({id}) => delivered.push(id));
+    setRecordSource({
+      fetch: async query => runQuery(query, inbox),
+      listen: () => noop,
+    });
+  });
+  beforeEach(async () => {
+    inbox = [];
+    delivered = [];
+    arrive('before this device');
+    await checkInbox();
   });
 
-  arrive('before this device');
-  await checkInbox();
-  arrive('a');
-  arrive('b');
-  await Promise.all([checkInbox(), checkInbox()]);
-  await ledger.flush();
-  await signInDriver(store);
-  arrive('c');
-  await checkInbox();
-  expect(delivered).toEqual(['a', 'b', 'c']);
+  test('delivers what is new in the inbox once, also across a restart', async () => {
+    arrive('a');
+    arrive('b');
+    await Promise.all([checkInbox(), checkInbox()]);
+    await ledger.flush();
+    await signInDriver(store);
+    arrive('c');
+    await checkInbox();
+    expect(delivered).toEqual(['a', 'b', 'c']);
+  });
+
+  test('does not deliver older entries again when newer ones are read and deleted', async () => {
+    const ids = range(70).map(String);
+    for (const id of ids) {
+      arrive(id);
+      await checkInbox();
+    }
+    while (inbox.pop()) await checkInbox();
+    arrive('new');
+    await checkInbox();
+    expect(delivered).toEqual([...ids, 'new']);
+  });
 });

@@ -122,6 +122,24 @@ test('a manager’s message notifies the driver alone, in their language or else
   expect(await titlesOf(planner2)).toEqual([]);
 });
 
+test('reading clears the reader’s notifications of that thread, up to the mark', async () => {
+  const {driver1, driver2, planner1, planner2} = company;
+  const bodiesOf = async user => (await inboxOf(user)).map(({body}) => body);
+  for (const message of [
+    aMessage(driver2, groupIdOf(driver2.id), {text: 'elsewhere', sentAt: 1000}),
+    aMessage(driver1, group, {text: 'read', sentAt: 2000.123}),
+    aMessage(driver1, group, {text: 'later', sentAt: 2000.124}),
+  ])
+    await notifyRecipients(pushGateway, message);
+  await commitWrites([
+    insert('readMarkers', {...aMarker(planner1, group), readUpToAt: 2000.123}),
+  ]);
+  await eventually(async () =>
+    expect(await bodiesOf(planner1)).toEqual(['elsewhere', 'later']),
+  );
+  expect(await bodiesOf(planner2)).toEqual(['elsewhere', 'read', 'later']);
+});
+
 test('sending clears out notifications older than three days', async () => {
   const {driver1} = company;
   const payload = id => ({id, title: id, body: '', target: {screen: 'orders'}});

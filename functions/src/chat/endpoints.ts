@@ -4,7 +4,7 @@ import {
   onDocumentWritten,
 } from 'firebase-functions/v2/firestore';
 import {readQuery, recordOf, REGION} from '../lib/admin';
-import {pushGateway} from '../push/gateway';
+import {clearReadNotifications, pushGateway} from '../push/gateway';
 import {refreshConversation} from './conversation';
 import {isInManagement} from './members';
 import {notifyRecipients} from './notify';
@@ -29,8 +29,11 @@ export const onReadMarkerMoved = onDocumentWritten(
   {...OPTIONS, document: 'readMarkers/{id}'},
   async ({data}) => {
     const marker = recordOf<'readMarkers'>(data?.after);
-    if (marker)
-      await refreshConversation(marker.companyId, marker.conversationId);
+    if (!marker) return;
+    await Promise.all([
+      refreshConversation(marker.companyId, marker.conversationId),
+      clearReadNotifications(marker),
+    ]);
   },
 );
 

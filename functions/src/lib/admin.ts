@@ -62,7 +62,7 @@ export async function readRecord<T extends Exclude<Table, 'messages'>>(
 const fieldOf = (field: string): string | FieldPath =>
   field === 'id' ? FieldPath.documentId() : field;
 
-function toFirestoreQuery(query: Query): FirestoreQuery {
+function toFirestoreQuery(query: Query<Table, string>): FirestoreQuery {
   const {table, parentId = '', id, orderBy = [], after, limit} = query;
   let built: FirestoreQuery = db().collection(collectionOf(table, parentId));
   if (id) built = built.where(fieldOf('id'), '==', id);
@@ -85,7 +85,7 @@ function toFirestoreQuery(query: Query): FirestoreQuery {
 }
 
 export async function readQuery<T extends Table>(
-  query: Query<T>,
+  query: Query<T, string>,
   transaction?: Transaction,
 ): Promise<Tables[T][]> {
   const built = toFirestoreQuery(query);

@@ -17,3 +17,16 @@ export function notificationsBefore(
     limit: 100,
   };
 }
+
+export function notificationsAbout(
+  userId: string,
+  conversationId: string,
+): Query<'notifications', 'userId' | 'target.conversationId'> {
+  return {
+    table: 'notifications',
+    where: [
+      ['userId', '==', userId],
+      ['target.conversationId', '==', conversationId],
+    ],
+  };
+}

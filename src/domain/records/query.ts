@@ -36,7 +36,7 @@ export function filtersOf({
   table,
   parentId = '',
   where = [],
-}: Query): readonly Filter[] {
+}: Query<Table, string>): readonly Filter[] {
   const parentField = parentFieldOf(table);
   return parentField && table !== 'messages'
     ? [...where, [parentField, '==', parentId]]

@@ -1,5 +1,6 @@
 import {isEqual} from 'es-toolkit';
 import type {PushHandler, PushReceiver} from '@/domain/push/gateway';
+import type {Instant} from '@/domain/records/base';
 import {runQuery} from '@/domain/records/query';
 import {refOf} from '@/domain/records/tables';
 import {followQuery} from '@/entities/conversation/model/followQuery';
@@ -10,22 +11,29 @@ import {latestNotifications} from '@/shared/firebase/queries/chat';
 import {reportError} from '@/shared/platform/crashReports';
 
 const DELIVERED = 'deliveredNotifications';
+/** Where the last full page ended. Entries from before it come back into view when newer ones are deleted. */
+const PASSED = 'notificationsPassedAt';
 
 const handlers = new Set<PushHandler>();
 
 /** Hands over each entry once. A device starts with what arrives after its first look. */
 async function deliverNew(ledger: Ledger): Promise<void> {
   const onPhone = ledger.view.list('notifications');
-  const latest = runQuery(latestNotifications(ledger.actor), onPhone).reverse();
+  const query = latestNotifications(ledger.actor);
+  const latest = runQuery(query, onPhone).reverse();
   const ids = latest.map(({id}) => id);
   const delivered = ledger.getNote<string[]>(DELIVERED);
   if (isEqual(ids, delivered)) return;
   void ledger.setNote(DELIVERED, ids);
+  const passedAt = ledger.getNote<Instant>(PASSED) ?? 0;
+  if (latest.length === query.limit)
+    void ledger.setNote(PASSED, Math.max(passedAt, latest[0]?.createdAt ?? 0));
   const outdated = onPhone.filter(({id}) => !ids.includes(id));
   if (outdated.length > 0)
     ledger.forget(outdated.map(entry => refOf('notifications', entry)));
   for (const entry of latest.filter(
-    ({id}) => delivered && !delivered.includes(id),
+    ({id, createdAt}) =>
+      delivered && !delivered.includes(id) && createdAt > passedAt,
   ))
     for (const handle of handlers) await handle(entry);
 }
